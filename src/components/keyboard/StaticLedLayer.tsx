@@ -1,0 +1,36 @@
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Led } from '../../domain/design';
+import type { KeyboardLayout } from '../../domain/keyboardLayout';
+import { createLedGlowStyle } from './ledGlow';
+
+interface StaticLedLayerProps {
+  led: Led;
+  layout: KeyboardLayout;
+}
+
+/** Steady backlighting, drawn between the case and the caps. */
+export const StaticLedLayer = memo(function StaticLedLayer({
+  led,
+  layout,
+}: StaticLedLayerProps): ReactElement | null {
+  if (!led.on) {
+    return null;
+  }
+  const opacity = led.brightness / 100;
+  const keyCount = layout.columnCount * layout.rowCount;
+  return (
+    <View style={styles.layer}>
+      {Array.from({ length: keyCount }, (_, keyIndex) => (
+        <View
+          key={keyIndex}
+          style={[createLedGlowStyle(layout, keyIndex, led.color), { opacity }]}
+        />
+      ))}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  layer: { position: 'absolute', pointerEvents: 'none' },
+});
