@@ -20,7 +20,7 @@ export interface CapFaceProps {
 export const KEY_VIEW_BOX = `0 0 ${KEY_UNITS} ${KEY_UNITS}`;
 
 /** A cap and its legend at full detail, without a shadow. */
-export const CapFace = memo(function CapFace({
+export const CapFace = memo(function CapFaceView({
   size,
   color,
   material,

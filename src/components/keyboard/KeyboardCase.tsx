@@ -13,7 +13,7 @@ interface KeyboardCaseProps {
 }
 
 /** An empty case with its drop shadow, at the top-left corner of its parent. */
-export const KeyboardCase = memo(function KeyboardCase({
+export const KeyboardCase = memo(function KeyboardCaseView({
   caseType,
   size,
   width,

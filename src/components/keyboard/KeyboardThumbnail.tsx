@@ -31,7 +31,7 @@ const MIN_LEGEND_KEY_SIZE = 11;
  * centred in that box. Its shadow extends beyond the box. All keys share one
  * cap definition, so a key costs one SVG node, its legend and its LED.
  */
-export const KeyboardThumbnail = memo(function KeyboardThumbnail({
+export const KeyboardThumbnail = memo(function KeyboardThumbnailView({
   design,
   width,
   height,

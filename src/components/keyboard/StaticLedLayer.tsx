@@ -10,7 +10,7 @@ interface StaticLedLayerProps {
 }
 
 /** Steady backlighting, drawn between the case and the caps. */
-export const StaticLedLayer = memo(function StaticLedLayer({
+export const StaticLedLayer = memo(function StaticLedLayerView({
   led,
   layout,
 }: StaticLedLayerProps): ReactElement | null {
