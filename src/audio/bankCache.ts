@@ -1,0 +1,48 @@
+import { getSoundBank } from '../data/soundBanks';
+import type { BankId, KeyDirection } from '../domain/soundBank';
+import type { AudioService } from '../services/audio';
+import type { SampleBuffer } from '../services/audioContext';
+
+export type DecodedBank = Record<KeyDirection, readonly SampleBuffer[]>;
+
+export interface BankCache {
+  /** Returns undefined until `loadBank(bankId)` has resolved. */
+  getBank(bankId: BankId): DecodedBank | undefined;
+  /** Decodes a bank once. After a rejection, the next call decodes again. */
+  loadBank(bankId: BankId): Promise<DecodedBank>;
+}
+
+/** Nothing is evicted: all banks together decode to about 10 MB. */
+export function createBankCache(audio: AudioService): BankCache {
+  const banks = new Map<BankId, DecodedBank>();
+  const requests = new Map<BankId, Promise<DecodedBank>>();
+
+  function decodeAssets(assets: readonly number[]): Promise<SampleBuffer[]> {
+    return Promise.all(assets.map(asset => audio.decodeAsset(asset)));
+  }
+
+  async function decodeBank(bankId: BankId): Promise<DecodedBank> {
+    const { pressSamples, releaseSamples } = getSoundBank(bankId);
+    const [press, release] = await Promise.all([
+      decodeAssets(pressSamples),
+      decodeAssets(releaseSamples),
+    ]);
+    const bank = { press, release };
+    banks.set(bankId, bank);
+    return bank;
+  }
+
+  return {
+    getBank: bankId => banks.get(bankId),
+    loadBank: bankId => {
+      const request =
+        requests.get(bankId) ??
+        decodeBank(bankId).catch((error: unknown) => {
+          requests.delete(bankId);
+          throw error;
+        });
+      requests.set(bankId, request);
+      return request;
+    },
+  };
+}
