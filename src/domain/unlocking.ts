@@ -1,0 +1,9 @@
+import type { Design } from './design';
+
+export function getRemainingTaps(design: Design, lifetimeTaps: number): number {
+  return Math.max(0, design.unlockTaps - lifetimeTaps);
+}
+
+export function isUnlocked(design: Design, lifetimeTaps: number): boolean {
+  return getRemainingTaps(design, lifetimeTaps) === 0;
+}
