@@ -17,3 +17,9 @@ export function createEmitter<Event = void>(): Emitter<Event> {
     },
   };
 }
+
+export function combineSubscriptions(
+  ...subscriptions: Unsubscribe[]
+): Unsubscribe {
+  return () => subscriptions.forEach(unsubscribe => unsubscribe());
+}

@@ -1,0 +1,16 @@
+import type { Services } from '../services/services';
+import { deviceClock } from './clock';
+import { deviceLifecycle } from './lifecycle';
+import { deviceRegion } from './region';
+import { createDeviceStorage } from './storage';
+
+/** Call on mount, never at import: widget and notification tasks load the entry without an activity. */
+export function createDeviceServices(): Services {
+  return {
+    clock: deviceClock,
+    lifecycle: deviceLifecycle,
+    random: Math.random,
+    region: deviceRegion,
+    storage: createDeviceStorage(),
+  };
+}

@@ -1,0 +1,5 @@
+import type { Weekday } from '../domain/calendar';
+
+export interface Region {
+  getFirstWeekday(): Weekday;
+}

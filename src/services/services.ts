@@ -1,0 +1,14 @@
+import type { RandomSource } from '../domain/random';
+import type { Clock } from './clock';
+import type { Lifecycle } from './lifecycle';
+import type { Region } from './region';
+import type { KeyValueStorage } from './storage';
+
+/** Everything outside the app's own logic. Each entry point passes one set to `App`. */
+export interface Services {
+  clock: Clock;
+  lifecycle: Lifecycle;
+  random: RandomSource;
+  region: Region;
+  storage: KeyValueStorage;
+}
