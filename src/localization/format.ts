@@ -1,0 +1,18 @@
+const countFormat = new Intl.NumberFormat();
+
+export function formatCount(count: number): string {
+  return countFormat.format(count);
+}
+
+/** Returns, for example, "1 key" or "1,200 taps". */
+export function formatQuantity(
+  count: number,
+  singular: string,
+  plural: string = `${singular}s`,
+): string {
+  return `${formatCount(count)} ${count === 1 ? singular : plural}`;
+}
+
+export function formatPercent(percent: number): string {
+  return `${percent}%`;
+}
