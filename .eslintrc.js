@@ -5,6 +5,7 @@ const LAYERS = [
   ['services', 'styles'],
   ['audio'],
   ['native', 'stores', 'widgets'],
+  ['runtime'],
   ['hooks'],
   ['components'],
   ['screens'],

@@ -1,0 +1,46 @@
+import { commonStrings } from '../localization/common';
+import { createEmitter, type Emitter } from '../services/emitter';
+import type { Services } from '../services/services';
+import {
+  createDesignLibrary,
+  type DesignLibrary,
+} from '../stores/designLibrary';
+import { type Database, openDatabase } from '../stores/persistence/database';
+import { createTapCounter, type TapCounter } from '../stores/tapCounter';
+import { createToastStore, type ToastStore } from '../stores/toastStore';
+import { createTodayStore, type TodayStore } from '../stores/todayStore';
+import { createUserStores, type UserStores } from '../stores/userStores';
+
+/** The long-lived objects of one running app. */
+export interface Runtime extends UserStores {
+  services: Services;
+  database: Database;
+  library: DesignLibrary;
+  tapCounter: TapCounter;
+  toasts: ToastStore;
+  today: TodayStore;
+  /** Emits around "delete all": `before` while the records still exist, `after` once the stores have reloaded. */
+  dataDeletion: Emitter<'before' | 'after'>;
+}
+
+/** Loads the stores. Timers and service subscriptions belong in `startRuntime`. */
+export function createRuntime(services: Services): Runtime {
+  const toasts = createToastStore();
+  const database = openDatabase(services.storage, () =>
+    toasts.showToast(commonStrings.storageFull, 'error'),
+  );
+  const userStores = createUserStores(database);
+  const today = createTodayStore(services.clock);
+  const tapCounter = createTapCounter(database, userStores.dailyTaps, today);
+
+  return {
+    ...userStores,
+    services,
+    database,
+    library: createDesignLibrary(userStores, tapCounter, services),
+    tapCounter,
+    toasts,
+    today,
+    dataDeletion: createEmitter(),
+  };
+}

@@ -1,0 +1,18 @@
+import { combineSubscriptions, type Unsubscribe } from '../services/emitter';
+import type { Runtime } from './createRuntime';
+import { startDateRollover } from './dateRollover';
+import { startTapFlushing } from './tapFlushing';
+import { startUnlockAnnouncements } from './unlockAnnouncements';
+import { startWeeklyGoalUpdates } from './weeklyGoalUpdates';
+
+/** Work that runs for as long as the app is mounted. Each task returns its stop function. */
+const TASKS: readonly ((runtime: Runtime) => Unsubscribe)[] = [
+  startDateRollover,
+  startTapFlushing,
+  startUnlockAnnouncements,
+  startWeeklyGoalUpdates,
+];
+
+export function startRuntime(runtime: Runtime): Unsubscribe {
+  return combineSubscriptions(...TASKS.map(startTask => startTask(runtime)));
+}
