@@ -1,0 +1,95 @@
+import { type ReactElement, useEffect } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+import Animated, { FadeInUp, FadeOut } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
+import { useReducedMotion } from '../../hooks/useReducedMotion';
+import { useRuntime } from '../../hooks/useRuntime';
+import type { ToastTone } from '../../stores/toastStore';
+import type { Accent } from '../../styles/colors';
+import type { IconName } from '../../styles/sections';
+import { createThemedStyles } from '../../styles/theme';
+import { MIN_TOUCH_SIZE, radii, shadows, spacing } from '../../styles/tokens';
+import { AppText } from '../controls/AppText';
+import { IconTile } from '../controls/IconTile';
+
+const TONE_STYLES: Record<
+  ToastTone,
+  { icon: IconName; accent: Accent; durationMs: number }
+> = {
+  info: { icon: 'information-outline', accent: 'blue', durationMs: 4000 },
+  success: { icon: 'check-bold', accent: 'green', durationMs: 3000 },
+  error: { icon: 'alert-circle-outline', accent: 'red', durationMs: 6000 },
+  unlock: { icon: 'party-popper', accent: 'amber', durationMs: 5000 },
+};
+
+/** Shows the current toast below the header. It takes no touches, so it never interrupts tapping. */
+export function ToastHost(): ReactElement {
+  const styles = useStyles();
+  const { toasts } = useRuntime();
+  const toast = useStore(toasts.store);
+  const isMotionReduced = useReducedMotion();
+  const top = useSafeAreaInsets().top + MIN_TOUCH_SIZE + spacing.xl;
+
+  useEffect(() => {
+    if (!toast) {
+      return undefined;
+    }
+    AccessibilityInfo.announceForAccessibility(toast.message);
+    const timer = setTimeout(
+      toasts.hideToast,
+      TONE_STYLES[toast.tone].durationMs,
+    );
+    return () => clearTimeout(timer);
+  }, [toast, toasts]);
+
+  return (
+    <View style={[styles.host, { top }]}>
+      {toast && (
+        <Animated.View
+          entering={isMotionReduced ? undefined : FadeInUp}
+          exiting={isMotionReduced ? undefined : FadeOut}
+          testID="toast"
+          style={styles.toast}
+        >
+          <IconTile
+            icon={TONE_STYLES[toast.tone].icon}
+            accent={TONE_STYLES[toast.tone].accent}
+            size={32}
+          />
+          <AppText
+            variant="smallLabel"
+            testID="toast-message"
+            style={styles.message}
+          >
+            {toast.message}
+          </AppText>
+        </Animated.View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  host: {
+    position: 'absolute',
+    left: spacing.lg,
+    right: spacing.lg,
+    alignItems: 'center',
+    pointerEvents: 'none',
+  },
+  toast: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    maxWidth: '100%',
+    padding: spacing.md,
+    paddingRight: spacing.lg,
+    borderRadius: radii.lg,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+    boxShadow: shadows.raised,
+  },
+  message: { flexShrink: 1 },
+}));

@@ -1,0 +1,52 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Accent } from '../../styles/colors';
+import type { IconName } from '../../styles/sections';
+import { spacing } from '../../styles/tokens';
+import { AppText } from './AppText';
+import { IconTile } from './IconTile';
+
+interface EmptyStateProps {
+  icon: IconName;
+  accent: Accent;
+  title: string;
+  message: string;
+  /** The action to take next. */
+  children?: ReactNode;
+  testID?: string;
+}
+
+export function EmptyState({
+  icon,
+  accent,
+  title,
+  message,
+  children,
+  testID,
+}: EmptyStateProps): ReactElement {
+  return (
+    <View testID={testID} style={styles.container}>
+      <IconTile icon={icon} accent={accent} size={72} />
+      <View style={styles.text}>
+        <AppText variant="heading" role="heading" isCentered>
+          {title}
+        </AppText>
+        <AppText color="secondaryText" isCentered>
+          {message}
+        </AppText>
+      </View>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.lg,
+    padding: spacing.xl,
+  },
+  text: { gap: spacing.xs, maxWidth: 320 },
+});

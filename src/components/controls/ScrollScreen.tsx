@@ -1,0 +1,49 @@
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useScreenPadding } from '../../hooks/useScreenPadding';
+import { MAX_CONTENT_WIDTH, spacing } from '../../styles/tokens';
+import { ScreenHeader } from './ScreenHeader';
+
+interface ScrollScreenProps {
+  title: string;
+  headerActions?: ReactNode;
+  /** Pinned below the scrolling content. It handles its own safe area. */
+  footer?: ReactNode;
+  children?: ReactNode;
+  testID: string;
+}
+
+/** A header above one centred, scrolling column of cards. */
+export function ScrollScreen({
+  title,
+  headerActions,
+  footer,
+  children,
+  testID,
+}: ScrollScreenProps): ReactElement {
+  const padding = useScreenPadding();
+  return (
+    <View testID={testID} style={styles.screen}>
+      <ScreenHeader title={title}>{headerActions}</ScreenHeader>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        automaticallyAdjustKeyboardInsets
+        contentContainerStyle={[styles.content, padding]}
+      >
+        <View style={styles.column}>{children}</View>
+      </ScrollView>
+      {footer}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  content: { flexGrow: 1, alignItems: 'center', paddingTop: spacing.xs },
+  column: {
+    flexGrow: 1,
+    width: '100%',
+    maxWidth: MAX_CONTENT_WIDTH,
+    gap: spacing.md,
+  },
+});

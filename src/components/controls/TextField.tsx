@@ -1,0 +1,65 @@
+import type { ReactElement } from 'react';
+import { TextInput, type TextInputProps, View } from 'react-native';
+import { createThemedStyles, useColors } from '../../styles/theme';
+import { MIN_TOUCH_SIZE, radii, spacing } from '../../styles/tokens';
+import { fontFamilies } from '../../styles/typography';
+import { AppText } from './AppText';
+
+/** `maxLength` is excluded: it breaks IME composition and truncates silently. */
+interface TextFieldProps extends Omit<TextInputProps, 'maxLength' | 'style'> {
+  label: string;
+  hint?: string;
+  /** Replaces `hint` and marks the field as invalid. */
+  error?: string | null;
+}
+
+export function TextField({
+  label,
+  hint,
+  error,
+  ...inputProps
+}: TextFieldProps): ReactElement {
+  const styles = useStyles();
+  const colors = useColors();
+  const message = error ?? hint;
+  return (
+    <View style={styles.field}>
+      <AppText variant="smallLabel" color="secondaryText">
+        {label}
+      </AppText>
+      <TextInput
+        disableFullscreenUI
+        {...inputProps}
+        aria-label={label}
+        placeholderTextColor={colors.secondaryText}
+        style={[styles.input, Boolean(error) && styles.invalid]}
+      />
+      {message ? (
+        <AppText
+          variant="caption"
+          color={error ? 'danger' : 'secondaryText'}
+          aria-live="polite"
+        >
+          {message}
+        </AppText>
+      ) : null}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  field: { gap: spacing.xs },
+  input: {
+    minHeight: MIN_TOUCH_SIZE,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.md,
+    borderRadius: radii.md,
+    borderWidth: 1.5,
+    borderColor: colors.border,
+    backgroundColor: colors.fill,
+    color: colors.text,
+    fontFamily: fontFamilies.semiBold,
+    fontSize: 16,
+  },
+  invalid: { borderColor: colors.danger },
+}));
