@@ -1,0 +1,39 @@
+import { deviceClock } from '../src/native/clock';
+import { deviceLifecycle } from '../src/native/lifecycle';
+import type { Services } from '../src/services/services';
+import type { KeyValueStorage } from '../src/services/storage';
+import { type AdjustableClock, createAdjustableClock } from './fakes/clock';
+import { createSwitchableLifecycle } from './fakes/lifecycle';
+import { createSwitchableStorage } from './fakes/storage';
+import { createSwitches, type Switches } from './switches';
+
+/** The fakes that the phone dev entry, the preview and the tests all use. */
+export interface StandIns {
+  clock: AdjustableClock;
+  lifecycle: Services['lifecycle'];
+  storage: Services['storage'];
+}
+
+export interface DevEnvironment {
+  standIns: StandIns;
+  switches: Switches;
+  /** Holds the state of the fakes, apart from the app's own data. */
+  devStorage: KeyValueStorage;
+}
+
+export function createDevEnvironment(
+  appStorage: KeyValueStorage,
+  devStorage: KeyValueStorage,
+): DevEnvironment {
+  const switches = createSwitches(devStorage);
+  const clock = createAdjustableClock(deviceClock, devStorage);
+  return {
+    switches,
+    devStorage,
+    standIns: {
+      clock,
+      lifecycle: createSwitchableLifecycle(deviceLifecycle, switches),
+      storage: createSwitchableStorage(appStorage, switches),
+    },
+  };
+}

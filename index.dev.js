@@ -1,0 +1,4 @@
+import { registerRootComponent } from 'expo';
+import { PhoneDevApp } from './dev/PhoneDevApp';
+
+registerRootComponent(PhoneDevApp);

@@ -1,0 +1,4 @@
+import { registerRootComponent } from 'expo';
+import { ReleaseApp } from './src/ReleaseApp';
+
+registerRootComponent(ReleaseApp);

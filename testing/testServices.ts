@@ -1,0 +1,25 @@
+import { createMemoryStorage } from '../dev/fakes/storage';
+import { type Seed, writeSeed } from '../dev/seeds';
+import { createDevEnvironment } from '../dev/standIns';
+import { MONDAY } from '../src/domain/calendar';
+import { createSeededRandom } from '../src/domain/random';
+import type { Services } from '../src/services/services';
+
+/** A Wednesday. */
+export const TODAY = '2027-03-10';
+
+/** Fakes of every service, with `seed` stored and the clock at 10:00 on TODAY. Reuse them to test a restart. */
+export function createTestServices(seed: Seed = {}) {
+  const environment = createDevEnvironment(
+    createMemoryStorage(),
+    createMemoryStorage(),
+  );
+  environment.standIns.clock.setDate(new Date(`${TODAY}T10:00:00`));
+  writeSeed(environment.standIns.storage, seed);
+  const services = {
+    ...environment.standIns,
+    random: createSeededRandom(1),
+    region: { getFirstWeekday: () => MONDAY },
+  } satisfies Services;
+  return { services, switches: environment.switches };
+}
