@@ -1,0 +1,5 @@
+import type { ScreenStates } from '../support/screenStates';
+
+export const states: ScreenStates = {
+  empty: app => app.launch('/'),
+};
