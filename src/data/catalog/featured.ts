@@ -54,7 +54,7 @@ export const FEATURED_DESIGNS: readonly DesignDefinition[] = [
     heightMm: 7,
     material: 'clear',
     caseType: 'clear',
-    sceneId: 'nebula',
+    sceneId: 'neon',
     palette: {
       c: '#22D3EE',
       i: '#818CF8',
@@ -88,7 +88,7 @@ export const FEATURED_DESIGNS: readonly DesignDefinition[] = [
     heightMm: 9,
     material: 'metal',
     caseType: 'aluminum',
-    sceneId: 'slate',
+    sceneId: 'blueprint',
     palette: { b: '#D4A843', c: '#C97F52', s: '#B9C0CC' },
     colorRows: ['bc', 'sb'],
     legendRows: [':cog :lightning-bolt', ':anchor :key'],
@@ -123,7 +123,7 @@ export const FEATURED_DESIGNS: readonly DesignDefinition[] = [
     heightMm: 8,
     material: 'crystal',
     caseType: 'acrylic',
-    sceneId: 'peach',
+    sceneId: 'sakura',
     palette: { p: '#F9B4CB', r: '#F07FA8', w: '#FFE3EC' },
     colorRows: ['wpr', 'prp', 'rpw'],
     legendRows: [

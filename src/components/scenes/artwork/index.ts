@@ -1,23 +1,43 @@
 import type { SceneId } from '../../../data/scenes';
+import type { Artwork } from '../drawing/layers';
 import {
-  createGradient,
-  drawGlow,
-  fillFrame,
-  type Artwork,
-} from '../drawing/layers';
-
-function createWash(colors: string[], glowColor: string): Artwork {
-  return frame => [
-    fillFrame(frame, createGradient(colors, 'diagonal')),
-    drawGlow(glowColor, [frame.width * 0.8, frame.height * 0.1], 90),
-  ];
-}
+  drawDaydream,
+  drawLinen,
+  drawMatcha,
+  drawPeach,
+  drawSlate,
+} from './calm';
+import { drawLanterns, drawNeon, drawRain } from './city';
+import { drawClouds, drawMeadow, drawSakura } from './countryside';
+import { drawArcade, drawBlueprint, drawCircuit } from './machines';
+import { drawAurora, drawNebula, drawSpace } from './nightSky';
+import { drawCandy, drawDesk } from './tabletop';
+import { drawAlpine, drawBeach, drawDunes } from './travel';
+import { drawForest, drawReef } from './wilderness';
 
 export const ARTWORK: Record<SceneId, Artwork> = {
-  daydream: createWash(['#EEF2FF', '#A9B8FF'], '#FFFFFF66'),
-  peach: createWash(['#FFE8D2', '#FFB1B5'], '#FFFFFF44'),
-  matcha: createWash(['#E9FADF', '#93D1B0'], '#FFFFFF44'),
-  linen: createWash(['#FCF3E0', '#DCC39A'], '#FFFFFF44'),
-  nebula: createWash(['#141230', '#08202E'], '#4C1D95CC'),
-  slate: createWash(['#414D63', '#151A27'], '#64748B44'),
+  alpine: drawAlpine,
+  arcade: drawArcade,
+  aurora: drawAurora,
+  beach: drawBeach,
+  blueprint: drawBlueprint,
+  candy: drawCandy,
+  circuit: drawCircuit,
+  clouds: drawClouds,
+  daydream: drawDaydream,
+  desk: drawDesk,
+  dunes: drawDunes,
+  forest: drawForest,
+  lanterns: drawLanterns,
+  linen: drawLinen,
+  matcha: drawMatcha,
+  meadow: drawMeadow,
+  nebula: drawNebula,
+  neon: drawNeon,
+  peach: drawPeach,
+  rain: drawRain,
+  reef: drawReef,
+  sakura: drawSakura,
+  slate: drawSlate,
+  space: drawSpace,
 };

@@ -39,3 +39,58 @@ export function createEllipsePath(
   const left = formatPoint([x - radiusX, y]);
   return `M${left}${arc}${formatPoint([x + radiusX, y])}${arc}${left}Z`;
 }
+
+/** The position, scale and clockwise rotation in degrees of a shape. */
+export interface Placement {
+  x: number;
+  y: number;
+  scale: number;
+  rotation?: number;
+}
+
+const COORDINATE_PAIR = /(-?[\d.]+) (-?[\d.]+)/g;
+
+export function toRadians(degrees: number): number {
+  return (degrees * Math.PI) / 180;
+}
+
+/** Transforms `shape`, a path of absolute M, L, Q, C and Z commands with `x y` pairs. */
+export function placeShape(
+  shape: string,
+  { x, y, scale, rotation = 0 }: Placement,
+): string {
+  const cosine = Math.cos(toRadians(rotation)) * scale;
+  const sine = Math.sin(toRadians(rotation)) * scale;
+  return shape.replace(COORDINATE_PAIR, (_, shapeX: string, shapeY: string) =>
+    formatPoint([
+      x + Number(shapeX) * cosine - Number(shapeY) * sine,
+      y + Number(shapeX) * sine + Number(shapeY) * cosine,
+    ]),
+  );
+}
+
+export function placeShapes(shape: string, placements: Placement[]): string {
+  return placements.map(placement => placeShape(shape, placement)).join('');
+}
+
+/** One circle per placement, with a radius of `scale * radiusFactor`. */
+export function placeCircles(
+  placements: Placement[],
+  radiusFactor = 1,
+): string {
+  return placements
+    .map(({ x, y, scale }) => createEllipsePath([x, y], scale * radiusFactor))
+    .join('');
+}
+
+/** Repeats `shape` at `count` equal angles around the origin. */
+export function repeatRadially(shape: string, count: number): string {
+  return Array.from({ length: count }, (_, index) =>
+    placeShape(shape, {
+      x: 0,
+      y: 0,
+      scale: 1,
+      rotation: (360 * index) / count,
+    }),
+  ).join('');
+}
