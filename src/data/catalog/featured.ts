@@ -133,7 +133,6 @@ export const FEATURED_DESIGNS: readonly DesignDefinition[] = [
     ],
     led: { mode: 'breathe', color: 'rose', brightness: 65 },
     effects: ['capGlow'],
-    unlockTaps: 1000,
   },
   {
     id: 'midnight_oil',

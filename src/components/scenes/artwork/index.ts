@@ -1,19 +1,29 @@
 import type { SceneId } from '../../../data/scenes';
 import type { Artwork } from '../drawing/layers';
-import {
-  drawDaydream,
-  drawLinen,
-  drawMatcha,
-  drawPeach,
-  drawSlate,
-} from './calm';
-import { drawLanterns, drawNeon, drawRain } from './city';
-import { drawClouds, drawMeadow, drawSakura } from './countryside';
-import { drawArcade, drawBlueprint, drawCircuit } from './machines';
-import { drawAurora, drawNebula, drawSpace } from './nightSky';
-import { drawCandy, drawDesk } from './tabletop';
-import { drawAlpine, drawBeach, drawDunes } from './travel';
-import { drawForest, drawReef } from './wilderness';
+import { drawAlpine } from './alpine';
+import { drawArcade } from './arcade';
+import { drawAurora } from './aurora';
+import { drawBeach } from './beach';
+import { drawBlueprint } from './blueprint';
+import { drawCandy } from './candy';
+import { drawCircuit } from './circuit';
+import { drawClouds } from './clouds';
+import { drawDaydream } from './daydream';
+import { drawDesk } from './desk';
+import { drawDunes } from './dunes';
+import { drawForest } from './forest';
+import { drawLanterns } from './lanterns';
+import { drawLinen } from './linen';
+import { drawMatcha } from './matcha';
+import { drawMeadow } from './meadow';
+import { drawNebula } from './nebula';
+import { drawNeon } from './neon';
+import { drawPeach } from './peach';
+import { drawRain } from './rain';
+import { drawReef } from './reef';
+import { drawSakura } from './sakura';
+import { drawSlate } from './slate';
+import { drawSpace } from './space';
 
 export const ARTWORK: Record<SceneId, Artwork> = {
   alpine: drawAlpine,

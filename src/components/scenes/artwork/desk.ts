@@ -11,23 +11,18 @@ import {
   createBandsPath,
   createRange,
   createWaveLine,
-  getHorizon,
   getSideInset,
   getSkyAnchor,
-  scatterPlacements,
 } from '../drawing/layout';
-import { drawDiscs, drawParts, drawSky } from '../drawing/motifs';
+import { drawDiscs, drawParts } from '../drawing/motifs';
 import {
-  createPolylinePath,
   createRectanglePath,
-  formatPoint,
   placeCircles,
   placeShape,
-  placeShapes,
   repeatRadially,
   type Placement,
 } from '../drawing/paths';
-import { DASH, LEAF } from '../drawing/shapes';
+import { LEAF } from '../drawing/shapes';
 
 const SHADOW_COLOR = '#7A4E2233';
 
@@ -44,6 +39,7 @@ const CUP_HANDLE = 'M-0.12 -0.62L-0.12 -1.06Q0 -1.2 0.12 -1.06L0.12 -0.62Z';
 const HEART =
   'M0 0.26C-0.5 -0.05 -0.2 -0.38 0 -0.14C0.2 -0.38 0.5 -0.05 0 0.26Z';
 
+/** A wooden desk from above, with a cup, a plant and a notebook. */
 export function drawDesk(frame: Frame): Layer[] {
   const { width, height } = frame;
   const inset = getSideInset(frame);
@@ -121,56 +117,6 @@ export function drawDesk(frame: Frame): Layer[] {
           rotation: index * 20,
         }),
       ),
-    ),
-  ];
-}
-
-/** The icing's lower edge: rounded drips that alternate with rounded notches. */
-function createIcingPath({ width }: Frame, y: number): string {
-  const drips = createRange(-3, width, 14).map((x, index) => {
-    const tipY = y + 7 + 5 * Math.sin(index * 2.4 + 1);
-    return `L${formatPoint([x, tipY])}A3.5 3.5 0 0 0 ${formatPoint([x + 7, tipY])}L${formatPoint([x + 7, y])}A3.5 3.5 0 0 1 ${formatPoint([x + 14, y])}`;
-  });
-  return `M-3 0${drips.join('')}L${formatPoint([width + 14, 0])}Z`;
-}
-
-export function drawCandy(frame: Frame): Layer[] {
-  const { width, height } = frame;
-  const icingY = getHorizon(frame) + 3;
-  const creamY = height * 0.16 - 4;
-  const waffle = createRange(-60, width + 60, 11).flatMap(x => [
-    createPolylinePath([x, height], [x + 60, height - 60]),
-    createPolylinePath([x, height], [x - 60, height - 60]),
-  ]);
-  return [
-    drawSky(frame, '#FBDDA6', '#F5C987'),
-    strokePaths('#E3AA62', 1.1, ...waffle),
-    fillPaths('#B9773833', createIcingPath(frame, icingY + 1.8)),
-    fillPaths(
-      createGradient(['#FFD0E1', '#FFAECB']),
-      createIcingPath(frame, icingY),
-    ),
-    fillPaths('#E8709F33', createIcingPath(frame, creamY + 1.6)),
-    fillPaths(
-      createGradient(['#FFFFFF', '#FFF4EA']),
-      createIcingPath(frame, creamY),
-    ),
-    ...['#FFFFFF', '#6FD3E8', '#FFD84D', '#B497F5', '#FF7BA6'].map(
-      (color, seed) =>
-        strokePaths(
-          color,
-          1.3,
-          placeShapes(
-            DASH,
-            scatterPlacements(frame, {
-              seed,
-              spacing: 24,
-              scale: [2.4, 3.2],
-              top: creamY + 17,
-              bottom: icingY - 6,
-            }),
-          ),
-        ),
     ),
   ];
 }
