@@ -1,3 +1,4 @@
+import { createFakeAudio } from '../dev/fakes/audio';
 import { createMemoryStorage } from '../dev/fakes/storage';
 import { type Seed, writeSeed } from '../dev/seeds';
 import { createDevEnvironment } from '../dev/standIns';
@@ -18,6 +19,7 @@ export function createTestServices(seed: Seed = {}) {
   writeSeed(environment.standIns.storage, seed);
   const services = {
     ...environment.standIns,
+    audio: createFakeAudio(),
     random: createSeededRandom(1),
     region: { getFirstWeekday: () => MONDAY },
   } satisfies Services;

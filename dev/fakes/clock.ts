@@ -8,6 +8,8 @@ export interface AdjustableClock extends Clock {
   setDate(date: Date): void;
   /** Moves both clocks forward, as elapsed time does. */
   advanceTime(durationMs: number): void;
+  /** The sum of every `advanceTime` call. */
+  getAdvancedMs(): number;
 }
 
 /** Runs at the speed of `baseClock`. The date offset persists in `devStorage`. */
@@ -28,6 +30,7 @@ export function createAdjustableClock(
     getMonotonicMs: () => baseClock.getMonotonicMs() + monotonicOffsetMs,
     setDate: date =>
       setDateOffset(date.getTime() - baseClock.getDate().getTime()),
+    getAdvancedMs: () => monotonicOffsetMs,
     advanceTime: durationMs => {
       monotonicOffsetMs += durationMs;
       setDateOffset(dateOffsetMs + durationMs);

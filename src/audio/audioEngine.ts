@@ -45,7 +45,8 @@ export interface AudioEngine {
   /** Keeps the context running until the returned function is called. */
   retainContext(scope: RetainScope): () => void;
   subscribeToDecodeErrors(listener: (error: unknown) => void): Unsubscribe;
-  dispose(): void;
+  /** Suspends the idle context in the background, and resumes a retained one in the foreground. */
+  followLifecycle(): Unsubscribe;
 }
 
 interface AudioEngineDependencies {
@@ -173,6 +174,6 @@ export function createAudioEngine({
     loadBank: bankCache.loadBank,
     retainContext: controller.retain,
     subscribeToDecodeErrors: decodeErrors.subscribe,
-    dispose: controller.dispose,
+    followLifecycle: controller.followLifecycle,
   };
 }

@@ -1,4 +1,5 @@
 import type { AudioGraphContext } from '../services/audioContext';
+import type { Unsubscribe } from '../services/emitter';
 import type { Lifecycle } from '../services/lifecycle';
 
 /** 'foreground' keeps the context running while the app is active; 'always' also in the background. */
@@ -9,7 +10,8 @@ export interface ContextController {
   retain(scope: RetainScope): () => void;
   /** Resolves to whether the context runs. The system refuses to resume it during a call. */
   resume(): Promise<boolean>;
-  dispose(): void;
+  /** Follows the app's foreground state until the returned function is called, which suspends the context. */
+  followLifecycle(): Unsubscribe;
 }
 
 /** Suspends the context when the app is idle in the background, where rendering silence costs battery. */
@@ -57,8 +59,6 @@ export function createContextController(
     }
   }
 
-  const unsubscribe = lifecycle.subscribe(updateState);
-
   return {
     resume,
     retain: scope => {
@@ -70,10 +70,12 @@ export function createContextController(
         updateState();
       };
     },
-    dispose: () => {
-      unsubscribe();
-      retainers.clear();
-      suspend();
+    followLifecycle: () => {
+      const unsubscribe = lifecycle.subscribe(updateState);
+      return () => {
+        unsubscribe();
+        suspend();
+      };
     },
   };
 }

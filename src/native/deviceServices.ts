@@ -1,4 +1,6 @@
 import type { Services } from '../services/services';
+import { createAudioService } from './audio';
+import { subscribeToAudioBecomingNoisy } from './audioRoute';
 import { deviceClock } from './clock';
 import { deviceLifecycle } from './lifecycle';
 import { deviceRegion } from './region';
@@ -7,6 +9,10 @@ import { createDeviceStorage } from './storage';
 /** Call on mount, never at import: widget and notification tasks load the entry without an activity. */
 export function createDeviceServices(): Services {
   return {
+    audio: createAudioService({
+      resolveAsset: assetModule => assetModule,
+      subscribeToAudioBecomingNoisy,
+    }),
     clock: deviceClock,
     lifecycle: deviceLifecycle,
     random: Math.random,

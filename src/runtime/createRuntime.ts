@@ -1,3 +1,5 @@
+import { type AudioEngine, createAudioEngine } from '../audio/audioEngine';
+import { createScheduler, type Scheduler } from '../audio/scheduler';
 import { commonStrings } from '../localization/common';
 import { createEmitter, type Emitter } from '../services/emitter';
 import type { Services } from '../services/services';
@@ -14,6 +16,8 @@ import { createUserStores, type UserStores } from '../stores/userStores';
 /** The long-lived objects of one running app. */
 export interface Runtime extends UserStores {
   services: Services;
+  audioEngine: AudioEngine;
+  scheduler: Scheduler;
   database: Database;
   library: DesignLibrary;
   tapCounter: TapCounter;
@@ -32,10 +36,16 @@ export function createRuntime(services: Services): Runtime {
   const userStores = createUserStores(database);
   const today = createTodayStore(services.clock);
   const tapCounter = createTapCounter(database, userStores.dailyTaps, today);
+  const audioEngine = createAudioEngine({
+    ...services,
+    getSettings: userStores.settings.get,
+  });
 
   return {
     ...userStores,
     services,
+    audioEngine,
+    scheduler: createScheduler({ ...services, engine: audioEngine }),
     database,
     library: createDesignLibrary(userStores, tapCounter, services),
     tapCounter,

@@ -1,4 +1,5 @@
 import { combineSubscriptions, type Unsubscribe } from '../services/emitter';
+import { startAudioLifecycle } from './audioLifecycle';
 import type { Runtime } from './createRuntime';
 import { startDateRollover } from './dateRollover';
 import { startTapFlushing } from './tapFlushing';
@@ -7,6 +8,7 @@ import { startWeeklyGoalUpdates } from './weeklyGoalUpdates';
 
 /** Work that runs for as long as the app is mounted. Each task returns its stop function. */
 const TASKS: readonly ((runtime: Runtime) => Unsubscribe)[] = [
+  startAudioLifecycle,
   startDateRollover,
   startTapFlushing,
   startUnlockAnnouncements,

@@ -1,4 +1,5 @@
 import type { RandomSource } from '../domain/random';
+import type { AudioService } from './audio';
 import type { Clock } from './clock';
 import type { Lifecycle } from './lifecycle';
 import type { Region } from './region';
@@ -6,6 +7,7 @@ import type { KeyValueStorage } from './storage';
 
 /** Everything outside the app's own logic. Each entry point passes one set to `App`. */
 export interface Services {
+  audio: AudioService;
   clock: Clock;
   lifecycle: Lifecycle;
   random: RandomSource;

@@ -35,6 +35,7 @@ export function createAudioFixture(audio = createFakeAudio()) {
     random: createSeededRandom(1),
     getSettings: () => settings,
   });
+  engine.followLifecycle();
   const scheduler = createScheduler({ audio, engine, lifecycle });
   const { context } = audio;
   return { audio, context, clock, lifecycle, settings, engine, scheduler };
