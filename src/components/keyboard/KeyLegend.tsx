@@ -5,6 +5,7 @@ import type { Material } from '../../domain/design';
 import { KEY_UNITS, type Point } from '../../domain/keyboardLayout';
 import { transmitsLight } from '../../domain/keyFeel';
 import type { Legend } from '../../domain/legend';
+import { fontFamilies } from '../../styles/typography';
 import type { RoundedRect } from './artwork/layers';
 import { getLegendColor } from './legendColor';
 import { fitLegend } from './legendFit';
@@ -90,5 +91,5 @@ const styles = StyleSheet.create({
     textAlign: 'center',
     includeFontPadding: false,
   },
-  text: { fontFamily: 'PlusJakartaSans-Bold' },
+  text: { fontFamily: fontFamilies.bold },
 });

@@ -1,0 +1,112 @@
+import { useState } from 'react';
+import {
+  Easing,
+  makeMutable,
+  ReduceMotion,
+  useAnimatedReaction,
+  withSequence,
+  withSpring,
+  withTiming,
+  type SharedValue,
+} from 'react-native-reanimated';
+import { KEYBOARD_SIZES } from '../../domain/design';
+import type { KeyTransition } from '../../domain/pointerTracker';
+
+interface PressLog {
+  /** Presses since the keyboard mounted. */
+  pressCount: number;
+  /** The keys of the latest presses, oldest first. */
+  keyIndices: number[];
+}
+
+/** The UI-thread state of a keyboard. It covers finger and automatic presses alike. */
+export interface KeyMotion {
+  /** By key index: 0 at rest, 1 fully down, and slightly negative during the overshoot. */
+  keyProgress: readonly SharedValue<number>[];
+  /** By key index: whether the latest transition was a press. */
+  isKeyDown: SharedValue<boolean[]>;
+  /** Read it with `useKeyPressReaction`. */
+  pressLog: SharedValue<PressLog>;
+}
+
+const MAX_KEY_COUNT = Math.max(...KEYBOARD_SIZES);
+
+// Key travel is direct feedback for a touch, so it also runs with reduced motion.
+const PRESS_TIMING = {
+  duration: 28,
+  easing: Easing.out(Easing.quad),
+  reduceMotion: ReduceMotion.Never,
+};
+/** Overshoots once by about a fifth of the travel. */
+const RELEASE_SPRING = {
+  mass: 1,
+  stiffness: 1500,
+  damping: 34,
+  // The default threshold keeps an invisible oscillation running for hundreds of milliseconds.
+  energyThreshold: 1e-4,
+  reduceMotion: ReduceMotion.Never,
+};
+
+export function useKeyMotion(): KeyMotion {
+  const [motion] = useState<KeyMotion>(() => ({
+    keyProgress: Array.from({ length: MAX_KEY_COUNT }, () => makeMutable(0)),
+    isKeyDown: makeMutable(Array<boolean>(MAX_KEY_COUNT).fill(false)),
+    pressLog: makeMutable<PressLog>({ pressCount: 0, keyIndices: [] }),
+  }));
+  return motion;
+}
+
+/** Ignores an index outside the keyboard and the release of a key that is up. */
+export function animateKey(
+  { keyProgress, isKeyDown, pressLog }: KeyMotion,
+  { direction, keyIndex }: KeyTransition,
+): void {
+  'worklet';
+  const progress = keyProgress[keyIndex];
+  const isPress = direction === 'press';
+  if (progress === undefined || !(isPress || isKeyDown.get()[keyIndex])) {
+    return;
+  }
+  isKeyDown.set(
+    isKeyDown
+      .get()
+      .map((isDown, index) => (index === keyIndex ? isPress : isDown)),
+  );
+  if (isPress) {
+    progress.set(withTiming(1, PRESS_TIMING));
+    const { pressCount, keyIndices } = pressLog.get();
+    pressLog.set({
+      pressCount: pressCount + 1,
+      keyIndices: [...keyIndices, keyIndex].slice(-MAX_KEY_COUNT),
+    });
+  } else if (progress.get() < 1) {
+    // A key released before it is fully down completes its travel, so a fast swipe stays visible.
+    progress.set(
+      withSequence(
+        ReduceMotion.Never,
+        withTiming(1, PRESS_TIMING),
+        withSpring(0, RELEASE_SPRING),
+      ),
+    );
+  } else {
+    progress.set(withSpring(0, RELEASE_SPRING));
+  }
+}
+
+/** Calls the worklet `onPress` on the UI thread once for each press, also when several share a frame. */
+export function useKeyPressReaction(
+  { pressLog }: KeyMotion,
+  onPress: (keyIndex: number) => void,
+): void {
+  useAnimatedReaction(
+    () => pressLog.get(),
+    (log, previousLog) => {
+      const newPressCount = log.pressCount - (previousLog ?? log).pressCount;
+      if (newPressCount > 0) {
+        log.keyIndices
+          .slice(-newPressCount)
+          .forEach(keyIndex => onPress(keyIndex));
+      }
+    },
+  );
+}
