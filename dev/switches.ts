@@ -5,6 +5,7 @@ import type { KeyValueStorage } from '../src/services/storage';
 /** Each switch selects the behaviour of a fake. The first option is the default. The dev panel lists them all. */
 export const SWITCH_OPTIONS = {
   appState: ['foreground', 'background'],
+  photos: ['available', 'denied', 'cancelled', 'failed'],
   storage: ['available', 'full'],
 } as const;
 

@@ -1,4 +1,5 @@
 import { createFakeAudio } from '../dev/fakes/audio';
+import { createFakePhotos } from '../dev/fakes/photos';
 import { createMemoryStorage } from '../dev/fakes/storage';
 import { type Seed, writeSeed } from '../dev/seeds';
 import { createDevEnvironment } from '../dev/standIns';
@@ -20,6 +21,7 @@ export function createTestServices(seed: Seed = {}) {
   const services = {
     ...environment.standIns,
     audio: createFakeAudio(),
+    photos: createFakePhotos(environment),
     random: createSeededRandom(1),
     region: { getFirstWeekday: () => MONDAY },
   } satisfies Services;

@@ -1,13 +1,16 @@
 import { deviceRegion } from '../../src/native/region';
 import type { Services } from '../../src/services/services';
+import { createFakePhotos } from '../fakes/photos';
 import type { DevEnvironment } from '../standIns';
 import { createPreviewAudio } from './previewAudio';
+import { pickPreviewPhoto } from './previewPhotoPicker';
 
 /** The shared stand-ins, the adapters that have a browser build, and fakes for the rest. */
 export function createPreviewServices(environment: DevEnvironment): Services {
   return {
     ...environment.standIns,
     audio: createPreviewAudio(environment.standIns.clock),
+    photos: createFakePhotos(environment, pickPreviewPhoto),
     random: Math.random,
     region: deviceRegion,
   };

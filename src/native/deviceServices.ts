@@ -3,6 +3,7 @@ import { createAudioService } from './audio';
 import { subscribeToAudioBecomingNoisy } from './audioRoute';
 import { deviceClock } from './clock';
 import { deviceLifecycle } from './lifecycle';
+import { devicePhotos } from './photos';
 import { deviceRegion } from './region';
 import { createDeviceStorage } from './storage';
 
@@ -15,6 +16,7 @@ export function createDeviceServices(): Services {
     }),
     clock: deviceClock,
     lifecycle: deviceLifecycle,
+    photos: devicePhotos,
     random: Math.random,
     region: deviceRegion,
     storage: createDeviceStorage(),

@@ -7,6 +7,10 @@ import {
   createDesignLibrary,
   type DesignLibrary,
 } from '../stores/designLibrary';
+import {
+  createMissingPhotos,
+  type MissingPhotos,
+} from '../stores/missingPhotos';
 import { type Database, openDatabase } from '../stores/persistence/database';
 import { createTapCounter, type TapCounter } from '../stores/tapCounter';
 import { createToastStore, type ToastStore } from '../stores/toastStore';
@@ -20,6 +24,7 @@ export interface Runtime extends UserStores {
   scheduler: Scheduler;
   database: Database;
   library: DesignLibrary;
+  missingPhotos: MissingPhotos;
   tapCounter: TapCounter;
   toasts: ToastStore;
   today: TodayStore;
@@ -48,6 +53,7 @@ export function createRuntime(services: Services): Runtime {
     scheduler: createScheduler({ ...services, engine: audioEngine }),
     database,
     library: createDesignLibrary(userStores, tapCounter, services),
+    missingPhotos: createMissingPhotos(),
     tapCounter,
     toasts,
     today,

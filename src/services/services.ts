@@ -2,6 +2,7 @@ import type { RandomSource } from '../domain/random';
 import type { AudioService } from './audio';
 import type { Clock } from './clock';
 import type { Lifecycle } from './lifecycle';
+import type { PhotoService } from './photos';
 import type { Region } from './region';
 import type { KeyValueStorage } from './storage';
 
@@ -10,6 +11,7 @@ export interface Services {
   audio: AudioService;
   clock: Clock;
   lifecycle: Lifecycle;
+  photos: PhotoService;
   random: RandomSource;
   region: Region;
   storage: KeyValueStorage;

@@ -1,0 +1,45 @@
+import type {
+  PhotoImportResult,
+  PhotoService,
+} from '../../src/services/photos';
+import type { DevEnvironment } from '../standIns';
+
+const KEY_PREFIX = 'photo/';
+/** An image without content, which fails to load as a missing file does. */
+const MISSING_PHOTO_URI = 'data:image/jpeg;base64,';
+const SAMPLE_PHOTO_URI = 'data:image/jpeg;base64,c2FtcGxl';
+
+/** Passes the chosen photo, as a data URI, to `storePhoto`. */
+export type PhotoPicker = (
+  storePhoto: (dataUri: string) => void,
+) => Promise<PhotoImportResult>;
+
+const pickSamplePhoto: PhotoPicker = async storePhoto => {
+  storePhoto(SAMPLE_PHOTO_URI);
+  return 'imported';
+};
+
+/** Keeps photos as data URIs in `devStorage`. The `photos` switch forces the other import results. */
+export function createFakePhotos(
+  { devStorage, switches }: DevEnvironment,
+  pickPhoto: PhotoPicker = pickSamplePhoto,
+): PhotoService {
+  return {
+    importPhoto: async fileName => {
+      const behavior = switches.getState().photos;
+      return behavior === 'available'
+        ? pickPhoto(dataUri => devStorage.set(KEY_PREFIX + fileName, dataUri))
+        : behavior;
+    },
+    getPhotoUri: fileName =>
+      devStorage.getString(KEY_PREFIX + fileName) ?? MISSING_PHOTO_URI,
+    listPhotos: async () =>
+      devStorage
+        .getAllKeys()
+        .filter(key => key.startsWith(KEY_PREFIX))
+        .map(key => key.slice(KEY_PREFIX.length)),
+    deletePhoto: async fileName => {
+      devStorage.remove(KEY_PREFIX + fileName);
+    },
+  };
+}
