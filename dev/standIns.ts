@@ -2,6 +2,8 @@ import { deviceClock } from '../src/native/clock';
 import { deviceLifecycle } from '../src/native/lifecycle';
 import type { Services } from '../src/services/services';
 import type { KeyValueStorage } from '../src/services/storage';
+import { createFakeAds, type FakeAds } from './fakes/ads';
+import { createFakeBilling } from './fakes/billing';
 import { type AdjustableClock, createAdjustableClock } from './fakes/clock';
 import { createSwitchableLifecycle } from './fakes/lifecycle';
 import { createSwitchableStorage } from './fakes/storage';
@@ -9,6 +11,8 @@ import { createSwitches, type Switches } from './switches';
 
 /** The fakes that the phone dev entry, the preview and the tests all use. */
 export interface StandIns {
+  ads: FakeAds;
+  billing: Services['billing'];
   clock: AdjustableClock;
   lifecycle: Services['lifecycle'];
   storage: Services['storage'];
@@ -31,6 +35,8 @@ export function createDevEnvironment(
     switches,
     devStorage,
     standIns: {
+      ads: createFakeAds(switches),
+      billing: createFakeBilling(switches),
       clock,
       lifecycle: createSwitchableLifecycle(deviceLifecycle, switches),
       storage: createSwitchableStorage(appStorage, switches),

@@ -7,6 +7,10 @@ export const SWITCH_OPTIONS = {
   appState: ['foreground', 'background'],
   photos: ['available', 'denied', 'cancelled', 'failed'],
   storage: ['available', 'full'],
+  ads: ['house', 'placeholder'],
+  billingStore: ['reachable', 'unreachable', 'stalled'],
+  billingResult: ['active', 'pending', 'cancelled', 'failed'],
+  entitlement: ['none', 'active', 'restorable'],
 } as const;
 
 export type SwitchName = keyof typeof SWITCH_OPTIONS;

@@ -1,6 +1,8 @@
+import { createHouseAds } from '../services/houseAds';
 import type { Services } from '../services/services';
 import { createAudioService } from './audio';
 import { subscribeToAudioBecomingNoisy } from './audioRoute';
+import { createStoreBilling } from './billing';
 import { deviceClock } from './clock';
 import { deviceLifecycle } from './lifecycle';
 import { devicePhotos } from './photos';
@@ -10,10 +12,12 @@ import { createDeviceStorage } from './storage';
 /** Call on mount, never at import: widget and notification tasks load the entry without an activity. */
 export function createDeviceServices(): Services {
   return {
+    ads: createHouseAds(),
     audio: createAudioService({
       resolveAsset: assetModule => assetModule,
       subscribeToAudioBecomingNoisy,
     }),
+    billing: createStoreBilling(),
     clock: deviceClock,
     lifecycle: deviceLifecycle,
     photos: devicePhotos,

@@ -12,6 +12,10 @@ import {
   type MissingPhotos,
 } from '../stores/missingPhotos';
 import { type Database, openDatabase } from '../stores/persistence/database';
+import {
+  createSubscriptionStore,
+  type SubscriptionStore,
+} from '../stores/subscriptionStore';
 import { createTapCounter, type TapCounter } from '../stores/tapCounter';
 import { createToastStore, type ToastStore } from '../stores/toastStore';
 import { createTodayStore, type TodayStore } from '../stores/todayStore';
@@ -25,6 +29,7 @@ export interface Runtime extends UserStores {
   database: Database;
   library: DesignLibrary;
   missingPhotos: MissingPhotos;
+  subscription: SubscriptionStore;
   tapCounter: TapCounter;
   toasts: ToastStore;
   today: TodayStore;
@@ -54,6 +59,7 @@ export function createRuntime(services: Services): Runtime {
     database,
     library: createDesignLibrary(userStores, tapCounter, services),
     missingPhotos: createMissingPhotos(),
+    subscription: createSubscriptionStore(database, services.billing),
     tapCounter,
     toasts,
     today,

@@ -2,6 +2,7 @@ import { combineSubscriptions, type Unsubscribe } from '../services/emitter';
 import { startAudioLifecycle } from './audioLifecycle';
 import type { Runtime } from './createRuntime';
 import { startDateRollover } from './dateRollover';
+import { startEntitlementChecks } from './entitlementChecks';
 import { startTapFlushing } from './tapFlushing';
 import { startUnlockAnnouncements } from './unlockAnnouncements';
 import { startWeeklyGoalUpdates } from './weeklyGoalUpdates';
@@ -10,6 +11,7 @@ import { startWeeklyGoalUpdates } from './weeklyGoalUpdates';
 const TASKS: readonly ((runtime: Runtime) => Unsubscribe)[] = [
   startAudioLifecycle,
   startDateRollover,
+  startEntitlementChecks,
   startTapFlushing,
   startUnlockAnnouncements,
   startWeeklyGoalUpdates,

@@ -1,5 +1,7 @@
 import type { RandomSource } from '../domain/random';
+import type { AdsProvider } from './ads';
 import type { AudioService } from './audio';
+import type { BillingService } from './billing';
 import type { Clock } from './clock';
 import type { Lifecycle } from './lifecycle';
 import type { PhotoService } from './photos';
@@ -8,7 +10,9 @@ import type { KeyValueStorage } from './storage';
 
 /** Everything outside the app's own logic. Each entry point passes one set to `App`. */
 export interface Services {
+  ads: AdsProvider;
   audio: AudioService;
+  billing: BillingService;
   clock: Clock;
   lifecycle: Lifecycle;
   photos: PhotoService;

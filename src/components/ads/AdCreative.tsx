@@ -1,0 +1,110 @@
+import { useLinkTo } from '@react-navigation/native';
+import { type ReactElement, useContext } from 'react';
+import { View } from 'react-native';
+import { getScene } from '../../data/scenes';
+import { adStrings } from '../../localization/ads';
+import type { BannerAd } from '../../services/ads';
+import { ColorSchemeContext, createThemedStyles } from '../../styles/theme';
+import { radii, spacing } from '../../styles/tokens';
+import { AppText } from '../controls/AppText';
+import { Touchable } from '../controls/Touchable';
+import { KeyboardThumbnail } from '../keyboard/KeyboardThumbnail';
+import { SceneBackground } from '../scenes/SceneBackground';
+
+export const AD_HEIGHT = 56;
+const KEYBOARD_SIZE = 76;
+/** The largest text scale at which both lines fit `AD_HEIGHT`. */
+const MAX_FONT_SCALE = 1.4;
+const LINE_PROPS = { numberOfLines: 1, maxFontSizeMultiplier: MAX_FONT_SCALE };
+
+interface AdCreativeProps {
+  ad: BannerAd;
+}
+
+function AdContent({ ad }: AdCreativeProps): ReactElement {
+  const styles = useStyles();
+  const { title, message, artwork } = ad;
+  return (
+    <View style={styles.content}>
+      {artwork && <SceneBackground sceneId={artwork.sceneId} />}
+      <View style={styles.text}>
+        <View style={styles.titleRow}>
+          <AppText {...LINE_PROPS} variant="smallLabel" style={styles.badge}>
+            {adStrings.badge}
+          </AppText>
+          <AppText {...LINE_PROPS} variant="label" style={styles.title}>
+            {title}
+          </AppText>
+        </View>
+        <AppText {...LINE_PROPS} variant="caption">
+          {message}
+        </AppText>
+      </View>
+      {artwork && (
+        <View style={styles.keyboard}>
+          <KeyboardThumbnail
+            design={artwork}
+            width={KEYBOARD_SIZE}
+            height={KEYBOARD_SIZE}
+          />
+        </View>
+      )}
+    </View>
+  );
+}
+
+export function AdCreative({ ad }: AdCreativeProps): ReactElement {
+  const openPath = useLinkTo();
+  const appScheme = useContext(ColorSchemeContext);
+  const { title, message, artwork, path } = ad;
+  const content = (
+    <ColorSchemeContext
+      value={artwork ? getScene(artwork.sceneId).tone : appScheme}
+    >
+      <AdContent ad={ad} />
+    </ColorSchemeContext>
+  );
+  if (path === null) {
+    return content;
+  }
+  return (
+    <Touchable
+      role="link"
+      label={adStrings.formatLabel(title, message)}
+      onPress={() => openPath(path)}
+      testID="ad-banner-link"
+    >
+      {content}
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  content: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    minHeight: AD_HEIGHT,
+    paddingHorizontal: spacing.md,
+    borderRadius: radii.md,
+    backgroundColor: colors.card,
+    overflow: 'hidden',
+  },
+  text: { flex: 1 },
+  titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  title: { flexShrink: 1 },
+  badge: {
+    paddingHorizontal: spacing.xs,
+    borderRadius: spacing.xs,
+    backgroundColor: colors.text,
+    color: colors.card,
+    fontSize: 11,
+    lineHeight: 16,
+    overflow: 'hidden',
+  },
+  keyboard: {
+    height: AD_HEIGHT,
+    paddingTop: spacing.xs,
+    transform: [{ rotate: '-8deg' }],
+  },
+}));

@@ -1,0 +1,17 @@
+import type { Design } from '../domain/design';
+
+export interface BannerAd {
+  title: string;
+  message: string;
+  /** Drawn over its scene. Null draws the text on a plain surface. */
+  artwork: Design | null;
+  /** The in-app link path that a press opens, such as `/lab`. Null makes the banner inert. */
+  path: string | null;
+}
+
+export interface AdsProvider {
+  /** Called when a screen with a banner gains focus. Returns the ad to draw. */
+  showBanner(): BannerAd;
+  /** Called once per `showBanner`, when that screen loses focus or ads are removed. */
+  hide(): void;
+}
