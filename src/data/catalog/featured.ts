@@ -76,7 +76,7 @@ export const FEATURED_DESIGNS: readonly DesignDefinition[] = [
     material: 'abs',
     caseType: 'plastic',
     sceneId: 'linen',
-    palette: { c: '#E9E2CF', g: '#ABA594', r: '#D9482F' },
+    palette: { c: '#E9E2CF', g: '#ABA594', r: '#C93A24' },
     colorRows: ['ccr', 'ccc', 'ggg'],
     legendRows: ['7 8 9', '4 5 6', '1 2 3'],
     vibration: 90,

@@ -145,7 +145,7 @@ export const FOOD_DESIGNS: readonly DesignDefinition[] = [
     material: 'glass',
     caseType: 'plastic',
     sceneId: 'candy',
-    palette: { r: '#E81F4A' },
+    palette: { r: '#CC1240' },
     colorRows: ['r'],
     legendRows: [':fruit-cherries'],
     effects: ['ring', 'caseBounce'],

@@ -10,7 +10,7 @@ export const RETRO_DESIGNS: readonly DesignDefinition[] = [
     material: 'abs',
     caseType: 'plastic',
     sceneId: 'arcade',
-    palette: { g: '#C9C7D1', k: '#3A3845', r: '#E5384F', y: '#FFC83D' },
+    palette: { g: '#C9C7D1', k: '#3A3845', r: '#D0263E', y: '#FFC83D' },
     colorRows: ['rky', 'kgk', 'gkg'],
     legendRows: [
       'A :arrow-up-bold B',

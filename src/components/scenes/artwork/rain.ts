@@ -79,7 +79,7 @@ export function drawRain(frame: Frame): Layer[] {
     drawSky(frame, '#101A30', '#1E3352', '#45507C', '#6A527E'),
     ...drawSun(frame, 7, '#C4D3EE', '#8FB0EE66'),
     fillPaths(
-      '#2C4266DD',
+      '#2C4266',
       placeShapes(CLOUD, [
         { x: width - 4, y: getSkyAnchor(frame)[1] + 11, scale: 19 },
         { x: 10, y: height * 0.22, scale: 24 },
