@@ -2,8 +2,8 @@ import { memo, useState, type ReactElement } from 'react';
 import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { Svg } from 'react-native-svg';
 import { getScene, type SceneId } from '../../data/scenes';
-import { ARTWORK } from './artwork';
 import { createFrame } from './drawing/layers';
+import { getSceneLayers } from './getSceneLayers';
 import { SceneLayer } from './SceneLayer';
 
 interface SceneBackgroundProps {
@@ -31,7 +31,7 @@ function renderArtwork(sceneId: SceneId, aspectRatio: number): ReactElement {
       viewBox={`0 0 ${frame.width} ${frame.height}`}
       preserveAspectRatio="xMidYMid slice"
     >
-      {ARTWORK[sceneId](frame).map((layer, index) => (
+      {getSceneLayers(sceneId, aspectRatio).map((layer, index) => (
         <SceneLayer key={index} layer={layer} />
       ))}
     </Svg>

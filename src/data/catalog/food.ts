@@ -125,7 +125,7 @@ export const FOOD_DESIGNS: readonly DesignDefinition[] = [
     heightMm: 9,
     material: 'abs',
     caseType: 'wood',
-    sceneId: 'linen',
+    sceneId: 'peach',
     palette: { d: '#4A2A1D', m: '#80502F', w: '#F3E2C4', g: '#DDAA45' },
     colorRows: ['dmdwd', 'mdmdm', 'dwgmd', 'mdmdw', 'dmwdm'],
     legendRows: [

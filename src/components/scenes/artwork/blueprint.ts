@@ -61,7 +61,7 @@ export function drawBlueprint(frame: Frame): Layer[] {
     strokePaths('#BBD8FF2A', 0.28, createGridPath(20)),
     fillPaths('#9CC6FF1A', ...outlines),
     strokePaths(
-      '#D3E6FF99',
+      '#D3E6FF78',
       0.4,
       ...outlines,
       placeCircles(gears, 0.6),
