@@ -131,7 +131,7 @@ export const WORK_DESIGNS: readonly DesignDefinition[] = [
     material: 'clear',
     caseType: 'clear',
     sceneId: 'circuit',
-    palette: { g: '#B4F04D', c: '#1FBF7A' },
+    palette: { g: '#E2FF4D', c: '#3DF58F' },
     colorRows: ['gcccg', 'ccccc', 'ccgcc', 'ccccc', 'gcccg'],
     legendRows: [
       ':power 0 1 0 :atom',
@@ -140,7 +140,7 @@ export const WORK_DESIGNS: readonly DesignDefinition[] = [
       '1 0 0 1 0',
       ':code-tags 0 1 1 :console',
     ],
-    led: { mode: 'sparkle', color: 'ice', brightness: 45 },
+    led: { mode: 'sparkle', color: 'ice', brightness: 70 },
     effects: ['capGlow', 'underglow'],
     unlockTaps: 5000,
   },
