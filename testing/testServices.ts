@@ -1,4 +1,5 @@
 import { createFakeAudio } from '../dev/fakes/audio';
+import { createFakeHaptics } from '../dev/fakes/haptics';
 import { createFakePhotos } from '../dev/fakes/photos';
 import { createMemoryStorage } from '../dev/fakes/storage';
 import { type Seed, writeSeed } from '../dev/seeds';
@@ -21,6 +22,7 @@ export function createTestServices(seed: Seed = {}) {
   const services = {
     ...environment.standIns,
     audio: createFakeAudio(),
+    haptics: createFakeHaptics(),
     photos: createFakePhotos(environment),
     random: createSeededRandom(1),
     region: { getFirstWeekday: () => MONDAY },

@@ -1,5 +1,6 @@
 import { deviceRegion } from '../../src/native/region';
 import type { Services } from '../../src/services/services';
+import { createFakeHaptics } from '../fakes/haptics';
 import { createFakePhotos } from '../fakes/photos';
 import type { DevEnvironment } from '../standIns';
 import { createPreviewAudio } from './previewAudio';
@@ -10,6 +11,7 @@ export function createPreviewServices(environment: DevEnvironment): Services {
   return {
     ...environment.standIns,
     audio: createPreviewAudio(environment.standIns.clock),
+    haptics: createFakeHaptics(),
     photos: createFakePhotos(environment, pickPreviewPhoto),
     random: Math.random,
     region: deviceRegion,

@@ -4,6 +4,7 @@ import { createAudioService } from './audio';
 import { subscribeToAudioBecomingNoisy } from './audioRoute';
 import { createStoreBilling } from './billing';
 import { deviceClock } from './clock';
+import { createDeviceHaptics } from './haptics';
 import { deviceLifecycle } from './lifecycle';
 import { devicePhotos } from './photos';
 import { deviceRegion } from './region';
@@ -19,6 +20,7 @@ export function createDeviceServices(): Services {
     }),
     billing: createStoreBilling(),
     clock: deviceClock,
+    haptics: createDeviceHaptics(),
     lifecycle: deviceLifecycle,
     photos: devicePhotos,
     random: Math.random,

@@ -3,6 +3,7 @@ import type { AdsProvider } from './ads';
 import type { AudioService } from './audio';
 import type { BillingService } from './billing';
 import type { Clock } from './clock';
+import type { Haptics } from './haptics';
 import type { Lifecycle } from './lifecycle';
 import type { PhotoService } from './photos';
 import type { Region } from './region';
@@ -14,6 +15,7 @@ export interface Services {
   audio: AudioService;
   billing: BillingService;
   clock: Clock;
+  haptics: Haptics;
   lifecycle: Lifecycle;
   photos: PhotoService;
   random: RandomSource;
