@@ -1,12 +1,10 @@
-import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useScreenPadding } from '../../hooks/useScreenPadding';
-import { commonStrings } from '../../localization/common';
 import { spacing } from '../../styles/tokens';
 import { AppText } from './AppText';
-import { IconButton } from './IconButton';
+import { BackButton } from './BackButton';
 import { ScreenStatusBar } from './ScreenStatusBar';
 
 interface ScreenHeaderProps {
@@ -23,19 +21,12 @@ export function ScreenHeader({
   isOverScene,
   children,
 }: ScreenHeaderProps): ReactElement {
-  const navigation = useNavigation();
   const { paddingLeft, paddingRight } = useScreenPadding();
   const paddingTop = useSafeAreaInsets().top + spacing.md;
   return (
     <View style={[styles.header, { paddingTop, paddingLeft, paddingRight }]}>
       <ScreenStatusBar />
-      <IconButton
-        icon="chevron-left"
-        label={commonStrings.back}
-        variant={isOverScene ? 'overlay' : 'card'}
-        onPress={() => navigation.goBack()}
-        testID="header-back-button"
-      />
+      <BackButton isOverScene={isOverScene} />
       <AppText
         variant="title"
         role="heading"

@@ -25,7 +25,11 @@ async function renderKeyboard({ countsTaps = true, settings = {} } = {}) {
   function Fixture() {
     runtime = useRuntime();
     return (
-      <PlayableKeyboard design={DESIGN} testArea="test" countsTaps={countsTaps} />
+      <PlayableKeyboard
+        design={DESIGN}
+        testArea="test"
+        countsTaps={countsTaps}
+      />
     );
   }
   await renderComponent(<Fixture />, services);

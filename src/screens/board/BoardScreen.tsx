@@ -1,6 +1,23 @@
+import type { StackScreenProps } from '@react-navigation/stack';
 import type { ReactElement } from 'react';
-import { ScrollScreen } from '../../components/controls/ScrollScreen';
+import { StyleSheet, View } from 'react-native';
+import { Board } from './Board';
+import { useBoardDesign } from './useBoardDesign';
 
-export function BoardScreen(): ReactElement {
-  return <ScrollScreen title="Board" testID="board-screen" />;
+type BoardScreenProps = StackScreenProps<
+  Pick<ReactNavigation.RootParamList, 'Board'>,
+  'Board'
+>;
+
+export function BoardScreen({ route }: BoardScreenProps): ReactElement {
+  const design = useBoardDesign(route.params.designId);
+  return (
+    <View testID="board-screen" style={styles.screen}>
+      {design && <Board design={design} />}
+    </View>
+  );
 }
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, overflow: 'hidden' },
+});
