@@ -26,6 +26,8 @@ const bankSchema = z.object({
     author: z.string(),
   }),
   sourceId: z.string(),
+  /** Removes rumble. Higher for a recording dominated by bass that a phone speaker cannot play. */
+  highPassHz: z.number().positive().default(80),
   pressClips: z.array(clipRangeSchema).min(2),
   releaseClips: z.array(clipRangeSchema).min(2),
 });

@@ -7,8 +7,13 @@ import {
 } from './signal/clip';
 import { applyFades } from './signal/filters';
 import { limitPeaks } from './signal/limiter';
-import { measureLevelDb, measureOnsetMs } from './signal/measurements';
-import { clampValue, computeMedian } from './signal/statistics';
+import {
+  measureCrestDb,
+  measureLevelDb,
+  measureMedianLevelDb,
+  measureOnsetMs,
+} from './signal/measurements';
+import { clampValue } from './signal/statistics';
 
 const LEAD_IN_MS = 0.8;
 const FADE_IN_MS = 0.5;
@@ -47,15 +52,13 @@ function levelClip(clip: Clip, levelDb: number, ceilingDb: number): Clip {
   return leveled;
 }
 
-export function measureMedianLevelDb(clips: Clip[]): number {
-  return computeMedian(clips.map(measureLevelDb));
-}
-
 function levelClips(clips: Clip[], levelDb: number, ceilingDb: number): Clip[] {
   const medianLevelDb = measureMedianLevelDb(clips);
   return clips.map(clip => {
+    // A clip with a high crest factor is turned down first; the limiter removes only the remaining excess.
+    const headroomDb = ceilingDb - measureCrestDb(clip) - levelDb;
     const variationDb = clampValue(
-      measureLevelDb(clip) - medianLevelDb,
+      Math.min(measureLevelDb(clip) - medianLevelDb, headroomDb),
       -MAX_VARIATION_DB,
       MAX_VARIATION_DB,
     );

@@ -1,10 +1,11 @@
 import { mkdirSync, readdirSync, rmSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
-import type { BankAudio } from './bankClips';
+import { type BankAudio, KEY_DIRECTIONS } from './bankClips';
 import { MANIFEST } from './manifest';
 import { masterBank } from './mastering';
 import { readRecordedBanks } from './recordedBanks';
 import { formatSampleFileName, renderSoundIndex } from './soundIndex';
+import { synthesizeBanks } from './synthesis/synthesizedBanks';
 import { encodeWav } from './wav';
 
 const SAMPLE_FILE_PATTERN = /_(press|release)_\d+\.wav$/;
@@ -12,7 +13,7 @@ const SAMPLE_FILE_PATTERN = /_(press|release)_\d+\.wav$/;
 function encodeSamples(banks: BankAudio[]): Map<string, Uint8Array> {
   return new Map(
     banks.flatMap(({ bank, clips }) =>
-      (['press', 'release'] as const).flatMap(direction =>
+      KEY_DIRECTIONS.flatMap(direction =>
         clips[direction].map((clip, sampleIndex) => [
           formatSampleFileName(bank.id, direction, sampleIndex),
           encodeWav(clip),
@@ -27,10 +28,10 @@ export async function writeSounds(
   recordingsDirectory: string | null,
   outputDirectory: string,
 ): Promise<number> {
-  if (recordingsDirectory === null) {
-    throw new Error('No recordings directory was found.');
-  }
-  const sourceBanks = await readRecordedBanks(MANIFEST, recordingsDirectory);
+  const sourceBanks =
+    recordingsDirectory === null
+      ? synthesizeBanks(MANIFEST)
+      : await readRecordedBanks(MANIFEST, recordingsDirectory);
   const banks = sourceBanks.map(({ bank, clips }) => ({
     bank,
     clips: masterBank(clips),

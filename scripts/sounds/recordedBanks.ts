@@ -6,7 +6,6 @@ import { type Clip, sliceClip } from './signal/clip';
 import { applyHighPass } from './signal/filters';
 import { decodeWav } from './wav';
 
-const RUMBLE_CUTOFF_HZ = 80;
 /** Audio before a clip that is filtered with it, so that the filter has settled at the clip's start. */
 const FILTER_PRE_ROLL_MS = 30;
 
@@ -26,14 +25,18 @@ async function decodeOggToMono(bytes: Uint8Array): Promise<Clip> {
   return { frames, sampleRate };
 }
 
-function cutClip(recording: Clip, { startMs, durationMs }: ClipRange): Clip {
+function cutClip(
+  recording: Clip,
+  { startMs, durationMs }: ClipRange,
+  highPassHz: number,
+): Clip {
   const preRollMs = Math.min(startMs, FILTER_PRE_ROLL_MS);
   const excerpt = sliceClip(
     recording,
     startMs - preRollMs,
     startMs + durationMs,
   );
-  return sliceClip(applyHighPass(excerpt, RUMBLE_CUTOFF_HZ), preRollMs);
+  return sliceClip(applyHighPass(excerpt, highPassHz), preRollMs);
 }
 
 /** Verifies and decodes the recordings, and returns each bank's high-passed clips. */
@@ -61,7 +64,7 @@ export async function readRecordedBanks(
           `Bank ${bank.id} uses ${localPath}, which has no checksum in the manifest.`,
         );
       }
-      return cutClip(recording, range);
+      return cutClip(recording, range, bank.highPassHz);
     };
     return {
       bank,

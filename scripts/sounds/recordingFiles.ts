@@ -3,12 +3,26 @@ import { existsSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import type { Manifest } from './manifest';
 
-export interface RecordingFile {
+export interface SourceFile {
   /** `<sourceId>/<path>`, relative to the recordings directory. */
   localPath: string;
   /** `<repository>/<commit>/<path>`, relative to the upstream base URL. */
   upstreamPath: string;
+}
+
+export interface RecordingFile extends SourceFile {
   sha256: string;
+}
+
+export function locateSourceFile(
+  sourceId: string,
+  source: Manifest['sources'][string],
+  filePath: string,
+): SourceFile {
+  return {
+    localPath: `${sourceId}/${filePath}`,
+    upstreamPath: `${source.repository}/${source.commit}/${filePath}`,
+  };
 }
 
 export function listRecordingFiles(
@@ -16,8 +30,7 @@ export function listRecordingFiles(
 ): RecordingFile[] {
   return Object.entries(sources).flatMap(([sourceId, source]) =>
     Object.entries(source.sha256).map(([filePath, sha256]) => ({
-      localPath: `${sourceId}/${filePath}`,
-      upstreamPath: `${source.repository}/${source.commit}/${filePath}`,
+      ...locateSourceFile(sourceId, source, filePath),
       sha256,
     })),
   );

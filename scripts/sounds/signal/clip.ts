@@ -16,11 +16,19 @@ export function convertFramesToMs(
 }
 
 export function convertDbToGain(db: number): number {
-  return 10 ** (db / 20);
+  return Math.exp((db / 20) * Math.LN10);
 }
 
 export function convertGainToDb(gain: number): number {
   return 20 * Math.log10(gain);
+}
+
+export function convertDbToPower(db: number): number {
+  return 10 ** (db / 10);
+}
+
+export function convertPowerToDb(power: number): number {
+  return 10 * Math.log10(power);
 }
 
 export function getDurationMs(clip: Clip): number {

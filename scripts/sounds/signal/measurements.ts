@@ -4,6 +4,7 @@ import {
   convertGainToDb,
   convertMsToFrames,
 } from './clip';
+import { computeMedian } from './statistics';
 
 const ONSET_PEAK_FRACTION = 0.1;
 const LEVEL_WINDOW_MS = 50;
@@ -35,6 +36,15 @@ export function measureLevelDb({ frames, sampleRate }: Clip): number {
     maxEnergy = Math.max(maxEnergy, windowEnergy);
   });
   return convertGainToDb(Math.sqrt(maxEnergy / windowLength));
+}
+
+/** Returns the crest factor: the peak relative to the level. */
+export function measureCrestDb(clip: Clip): number {
+  return measurePeakDb(clip) - measureLevelDb(clip);
+}
+
+export function measureMedianLevelDb(clips: Clip[]): number {
+  return computeMedian(clips.map(measureLevelDb));
 }
 
 /** Splits the clip into `pointCount` equal segments and returns the peak of each. */
