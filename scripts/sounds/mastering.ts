@@ -28,7 +28,8 @@ const RELEASE_OFFSET_DB = { min: -12, max: -4.5 };
 /** Level difference that a sample may keep from the median of its direction. */
 const MAX_VARIATION_DB = 1.5;
 /** Limiting lowers the level, so gain and limiting are repeated until the level converges. */
-const LEVELING_PASS_COUNT = 4;
+const MAX_LEVELING_PASS_COUNT = 20;
+const LEVEL_TOLERANCE_DB = 0.02;
 
 function trimAndFade(clip: Clip): Clip {
   const trimmed = sliceClip(
@@ -45,9 +46,12 @@ function trimAndFade(clip: Clip): Clip {
 function levelClip(clip: Clip, levelDb: number, ceilingDb: number): Clip {
   let gainDb = 0;
   let leveled = clip;
-  for (let pass = 0; pass < LEVELING_PASS_COUNT; pass++) {
+  for (let pass = 0; pass < MAX_LEVELING_PASS_COUNT; pass++) {
     gainDb += levelDb - measureLevelDb(leveled);
     leveled = limitPeaks(applyGainDb(clip, gainDb), ceilingDb);
+    if (levelDb - measureLevelDb(leveled) < LEVEL_TOLERANCE_DB) {
+      break;
+    }
   }
   return leveled;
 }
