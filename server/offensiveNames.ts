@@ -1,0 +1,64 @@
+import {
+  englishDataset,
+  englishRecommendedTransformers,
+  type MatchPayload,
+  RegExpMatcher,
+} from 'obscenity';
+
+const matcher = new RegExpMatcher({
+  ...englishDataset.build(),
+  ...englishRecommendedTransformers,
+});
+
+/** Terms that no ordinary name contains. They are refused inside a longer word too. */
+const UNAMBIGUOUS_TERMS = new Set([
+  'nigger',
+  'cunt',
+  'bitch',
+  'whore',
+  'dildo',
+  'blowjob',
+]);
+/** Text that, before or after a term, makes an insult instead of an unrelated name. */
+const PREFIX_PATTERN = /^(|big|bull|dip|dumb|jack|mother|x+)$/;
+const SUFFIX_PATTERN =
+  /^(|.?(ed|er|ing|ot|y)|e|face|head|hole|s?ucker|you|x+)s?$/;
+/** Whole words that the dataset flags although they are given names. */
+const GIVEN_NAMES = new Set(['abo', 'dick']);
+/** Whole words that the dataset lacks. */
+const ADDITIONAL_WORDS_PATTERN =
+  /\b(coon|gook|hitler|nazi|paki|spic|wetback)s?\b/;
+
+/** Lower-cases `name`, joins spaced-out letters ("a b c") and splits camel case. */
+function normalizeWords(name: string): string {
+  return name
+    .replace(/(?<=\b\w) +(?=\w\b)/g, '')
+    .replace(/(?<=\p{Ll}{2})(?=\p{Lu}\p{Ll})/gu, ' ')
+    .toLowerCase();
+}
+
+/** The matcher also reports substrings of ordinary names, such as those of Fukuda and Anusha. */
+function isOffensiveMatch(text: string, match: MatchPayload): boolean {
+  const matchedText = text.slice(match.startIndex, match.endIndex + 1);
+  const prefix = text.slice(0, match.startIndex).replace(/^.*[ \d]/, '');
+  const suffix = text.slice(match.endIndex + 1).replace(/[ \d].*$/, '');
+  if (
+    /^\d+$/.test(matchedText) ||
+    GIVEN_NAMES.has(prefix + matchedText + suffix)
+  ) {
+    return false;
+  }
+  const { phraseMetadata } = englishDataset.getPayloadWithPhraseMetadata(match);
+  return (
+    UNAMBIGUOUS_TERMS.has(phraseMetadata?.originalWord ?? '') ||
+    (PREFIX_PATTERN.test(prefix) && SUFFIX_PATTERN.test(suffix))
+  );
+}
+
+export function isOffensiveName(name: string): boolean {
+  const text = normalizeWords(name);
+  return (
+    ADDITIONAL_WORDS_PATTERN.test(text) ||
+    matcher.getAllMatches(text).some(match => isOffensiveMatch(text, match))
+  );
+}
