@@ -207,7 +207,9 @@ describe('the HTTP client with the server on PostgreSQL', () => {
   const { createTestServer } = setUpTestServers();
   describeContract(async () => {
     const server = await createTestServer();
-    return createRankingClient(await server.listen({ host: '127.0.0.1' }));
+    return createRankingClient(
+      await server.listen({ host: '127.0.0.1', port: 0 }),
+    );
   });
 });
 

@@ -49,8 +49,12 @@ export async function createServer(
   app.setNotFoundHandler((_request, reply) =>
     reply.code(404).send({ code: 'unknown_route', message: 'No such route' }),
   );
-  app.addHook('onRequest', async (_request, reply) => {
+  app.addHook('onSend', async (_request, reply) => {
     reply.header('Cache-Control', 'no-store');
+    if (!app.server.listening) {
+      // A keep-alive connection that was busy at shutdown would otherwise delay the exit.
+      reply.header('Connection', 'close');
+    }
   });
   await app.register(cors, {
     origin: config.ALLOWED_ORIGINS,

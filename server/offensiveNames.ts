@@ -22,7 +22,7 @@ const UNAMBIGUOUS_TERMS = new Set([
 /** Text that, before or after a term, makes an insult instead of an unrelated name. */
 const PREFIX_PATTERN = /^(|big|bull|dip|dumb|jack|mother|x+)$/;
 const SUFFIX_PATTERN =
-  /^(|.?(ed|er|ing|ot|y)|e|face|head|hole|s?ucker|you|x+)s?$/;
+  /^(.?(ed|ing|y)|(|.?er|.?ot|e|face|head|hole|s?ucker)s?|you|x+)$/;
 /** Whole words that the dataset flags although they are given names. */
 const GIVEN_NAMES = new Set(['abo', 'dick']);
 /** Whole words that the dataset lacks. */
