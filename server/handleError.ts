@@ -4,6 +4,7 @@ import { RankingRefusal, type RefusalCode } from '../src/domain/ranking';
 import { DatabaseUnavailableError } from './database';
 
 const REFUSAL_STATUS: Record<RefusalCode, number> = {
+  invalid_request: 400,
   name_rejected: 422,
   submission_rejected: 422,
   unknown_player: 404,

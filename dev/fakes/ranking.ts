@@ -29,12 +29,14 @@ export type FakeRankingMode = 'available' | 'timeout' | 'unreachable';
 
 interface FakeRankingOptions {
   getDate: () => Date;
+  getMode?: () => FakeRankingMode;
+  /** Returns players that are ranked in addition to those who joined. */
+  listRivals?: (query: LeaderboardQuery) => FakePlayer[];
   data?: FakeRankingData;
   onChange?: (data: FakeRankingData) => void;
 }
 
 export interface FakeRanking extends RankingService {
-  mode: FakeRankingMode;
   /** The name of every call received, in order. */
   readonly calls: (keyof RankingService)[];
   readonly data: FakeRankingData;
@@ -47,6 +49,8 @@ export function getBoardKey(query: LeaderboardQuery): string {
 /** Returns an in-memory ranking server that applies the real server's rules. */
 export function createFakeRanking({
   getDate,
+  getMode = () => 'available',
+  listRivals = () => [],
   data = { players: {}, lastSequenceNumber: 0 },
   onChange,
 }: FakeRankingOptions): FakeRanking {
@@ -54,7 +58,7 @@ export function createFakeRanking({
     callName: keyof RankingService,
     getResult: () => Result,
   ): Promise<Result> {
-    const { mode } = fake;
+    const mode = getMode();
     fake.calls.push(callName);
     if (mode === 'timeout') {
       await new Promise(resolve => setTimeout(resolve, RANKING_TIMEOUT_MS));
@@ -90,7 +94,6 @@ export function createFakeRanking({
   }
 
   const fake: FakeRanking = {
-    mode: 'available',
     calls: [],
     data,
 
@@ -122,7 +125,7 @@ export function createFakeRanking({
     getLeaderboard: (query, playerId) =>
       handleCall('getLeaderboard', () => {
         const caller = playerId === null ? null : getPlayer(playerId);
-        const entries = Object.values(data.players)
+        const entries = [...listRivals(query), ...Object.values(data.players)]
           .flatMap(player => {
             const entry = player.scores[getBoardKey(query)];
             return entry ? [{ player, ...entry }] : [];

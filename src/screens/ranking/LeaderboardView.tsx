@@ -1,0 +1,113 @@
+import { type ReactElement, useState } from 'react';
+import { FlatList, RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
+import { Button } from '../../components/controls/Button';
+import { ScreenHeader } from '../../components/controls/ScreenHeader';
+import { SegmentedRow } from '../../components/controls/SegmentedRow';
+import { useScreenPadding } from '../../hooks/useScreenPadding';
+import { useWindowLayout } from '../../hooks/useWindowLayout';
+import { sectionTitles } from '../../localization/common';
+import { rankingStrings } from '../../localization/ranking';
+import { LEADERBOARD_IDS, type LeaderboardId } from '../../stores/ranking/rankingRecords';
+import type { RankingStore } from '../../stores/ranking/rankingStore';
+import { useColors } from '../../styles/theme';
+import { MAX_CONTENT_WIDTH, spacing } from '../../styles/tokens';
+import { toDisplayRows } from './displayRows';
+import { LeaderboardSummary } from './LeaderboardSummary';
+import { LeaveDialog } from './LeaveDialog';
+import { ListPlaceholder } from './ListPlaceholder';
+import { PODIUM_RANKS } from './MedalKeycap';
+import { OwnRankCard } from './OwnRankCard';
+import { RankRow } from './RankRow';
+import { RenameDialog } from './RenameDialog';
+import { useLeaderboard } from './useLeaderboard';
+
+interface LeaderboardViewProps {
+  ranking: RankingStore;
+  playerName: string;
+}
+
+/** The joined user's view. In landscape the podium sits beside the list instead of above it. */
+export function LeaderboardView({ ranking, playerName }: LeaderboardViewProps): ReactElement {
+  const colors = useColors();
+  const padding = useScreenPadding();
+  const { isLandscape } = useWindowLayout();
+  const [leaderboardId, setLeaderboardId] = useState<LeaderboardId>('weekly');
+  const [openDialog, setOpenDialog] = useState<'rename' | 'leave' | null>(null);
+  const state = useLeaderboard(ranking, leaderboardId);
+  const rows = state.leaderboard ? toDisplayRows(state.leaderboard, playerName) : [];
+  const closeDialog = (): void => setOpenDialog(null);
+
+  const selector = (
+    <SegmentedRow
+      isOnPage
+      label={rankingStrings.leaderboardLabel}
+      values={LEADERBOARD_IDS}
+      selectedValue={leaderboardId}
+      formatValue={id => rankingStrings.leaderboards[id]}
+      onChange={setLeaderboardId}
+      testID="ranking-leaderboard-segment"
+    />
+  );
+  const summary = <LeaderboardSummary state={state} rows={rows} />;
+
+  return (
+    <View testID="ranking-screen" style={styles.screen}>
+      <ScreenHeader title={sectionTitles.ranking}>
+        <Button
+          variant="card"
+          label={rankingStrings.leave}
+          onPress={() => setOpenDialog('leave')}
+          testID="ranking-leave-button"
+        />
+      </ScreenHeader>
+      <View style={[styles.panes, padding]}>
+        {isLandscape && (
+          <View style={styles.pane}>
+            <ScrollView contentContainerStyle={styles.scrollContent}>
+              {selector}
+              {summary}
+            </ScrollView>
+          </View>
+        )}
+        <View style={styles.pane}>
+          {!isLandscape && selector}
+          <FlatList
+            key={leaderboardId}
+            data={rows.slice(PODIUM_RANKS.length)}
+            keyExtractor={row => String(row.rank)}
+            renderItem={({ item }) => <RankRow row={item} />}
+            ListHeaderComponent={isLandscape ? null : summary}
+            ListEmptyComponent={<ListPlaceholder {...state} />}
+            refreshControl={
+              <RefreshControl
+                refreshing={state.isRefreshing}
+                onRefresh={state.refreshLeaderboard}
+                tintColor={colors.primary}
+                colors={[colors.primary]}
+                progressBackgroundColor={colors.card}
+              />
+            }
+            windowSize={5}
+            tabIndex={0}
+            contentContainerStyle={styles.scrollContent}
+            testID="ranking-list"
+          />
+          <OwnRankCard
+            playerName={playerName}
+            leaderboard={state.leaderboard}
+            onRename={() => setOpenDialog('rename')}
+          />
+        </View>
+      </View>
+      {openDialog === 'rename' && <RenameDialog ranking={ranking} playerName={playerName} onClose={closeDialog} />}
+      {openDialog === 'leave' && <LeaveDialog ranking={ranking} onClose={closeDialog} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  panes: { flex: 1, flexDirection: 'row', justifyContent: 'center', gap: spacing.md },
+  pane: { flex: 1, maxWidth: MAX_CONTENT_WIDTH, gap: spacing.sm },
+  scrollContent: { flexGrow: 1, gap: spacing.sm },
+});

@@ -1,0 +1,105 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/controls/AppText';
+import { Icon } from '../../components/controls/Icon';
+import { useWindowLayout } from '../../hooks/useWindowLayout';
+import { formatCount } from '../../localization/format';
+import { rankingStrings } from '../../localization/ranking';
+import { COLORS } from '../../styles/colors';
+import { radii, spacing } from '../../styles/tokens';
+import { MEDAL_COLORS, PEDESTAL_HIGHLIGHT, PEDESTAL_IMAGE } from './artworkColors';
+import { type DisplayRow, formatRowLabel } from './displayRows';
+import { MedalKeycap, PODIUM_RANKS, type PodiumRank } from './MedalKeycap';
+import { PodiumBackdrop } from './PodiumBackdrop';
+
+interface PodiumProps {
+  /** The first three are shown. */
+  rows: readonly DisplayRow[];
+  caption: string;
+  /** Shown beside the caption. */
+  action: ReactNode;
+}
+
+interface PodiumColumnProps {
+  rank: PodiumRank;
+  row: DisplayRow | undefined;
+}
+
+/** Space below a pedestal's text, in dp, which sets the heights of the three steps. */
+const PEDESTAL_PADDING = { 1: 36, 2: 20, 3: 8 };
+
+export function Podium({ rows, caption, action }: PodiumProps): ReactElement {
+  return (
+    <PodiumBackdrop testID="ranking-podium">
+      <View style={styles.captionRow}>
+        <AppText variant="smallLabel" role="heading" style={styles.caption}>
+          {caption}
+        </AppText>
+        {action}
+      </View>
+      <View style={styles.columns}>
+        {PODIUM_RANKS.map(rank => (
+          <PodiumColumn key={rank} rank={rank} row={rows[rank - 1]} />
+        ))}
+      </View>
+    </PodiumBackdrop>
+  );
+}
+
+function PodiumColumn({ rank, row }: PodiumColumnProps): ReactElement {
+  const { isTablet } = useWindowLayout();
+  return (
+    <View
+      accessible
+      role="group"
+      aria-label={row ? formatRowLabel(row) : rankingStrings.formatVacantRank(rank)}
+      testID={row?.isOwn ? 'ranking-own-row' : `ranking-row-${rank}`}
+      style={styles.column}
+    >
+      {rank === 1 && row && <Icon name="crown" size={26} color={MEDAL_COLORS[1]} />}
+      <View style={[styles.medal, !row && styles.vacant]}>
+        <MedalKeycap rank={rank} baseSize={isTablet ? 96 : 64} />
+      </View>
+      <View style={[styles.pedestal, { paddingBottom: PEDESTAL_PADDING[rank] }, row?.isOwn && styles.ownPedestal]}>
+        <AppText variant="heading" color={row?.isOwn ? 'onPrimary' : 'text'} isCentered>
+          {row ? formatCount(row.score) : '–'}
+        </AppText>
+        <AppText variant="smallLabel" color={row?.isOwn ? 'onPrimary' : 'text'} isCentered style={styles.name}>
+          {row?.name}
+        </AppText>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  captionRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingTop: spacing.sm,
+    paddingLeft: spacing.lg,
+    paddingRight: spacing.sm,
+  },
+  caption: { flex: 1 },
+  columns: {
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+  },
+  column: { flex: 1, alignItems: 'center' },
+  medal: { zIndex: 1, marginBottom: -spacing.sm },
+  vacant: { opacity: 0.45 },
+  pedestal: {
+    alignSelf: 'stretch',
+    paddingTop: spacing.md,
+    paddingHorizontal: spacing.xs,
+    borderTopLeftRadius: radii.md,
+    borderTopRightRadius: radii.md,
+    backgroundImage: PEDESTAL_IMAGE,
+    boxShadow: PEDESTAL_HIGHLIGHT,
+  },
+  ownPedestal: { backgroundColor: COLORS.dark.primary },
+  // Two lines, so that a wrapped name does not change the order of the steps' heights.
+  name: { minHeight: 36 },
+});

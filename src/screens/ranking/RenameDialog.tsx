@@ -1,0 +1,27 @@
+import type { ReactElement } from 'react';
+import { Button } from '../../components/controls/Button';
+import { Dialog } from '../../components/controls/Dialog';
+import { commonStrings } from '../../localization/common';
+import { rankingStrings } from '../../localization/ranking';
+import type { RankingStore } from '../../stores/ranking/rankingStore';
+import { NameFields } from './NameFields';
+import { useNameForm } from './useNameForm';
+
+interface RenameDialogProps {
+  ranking: RankingStore;
+  playerName: string;
+  onClose: () => void;
+}
+
+export function RenameDialog({ ranking, playerName, onClose }: RenameDialogProps): ReactElement {
+  const form = useNameForm(playerName, async name => {
+    await ranking.renamePlayer(name);
+    onClose();
+  });
+  return (
+    <Dialog title={rankingStrings.rename} onDismiss={onClose} testID="ranking-rename-dialog">
+      <NameFields form={form} submitLabel={rankingStrings.saveName} testID="ranking-save-button" />
+      <Button variant="secondary" label={commonStrings.cancel} onPress={onClose} />
+    </Dialog>
+  );
+}
