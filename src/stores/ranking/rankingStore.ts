@@ -17,7 +17,7 @@ import { queueTotals, sendQueue, type TotalsSource } from './submissionQueue';
 export interface RequestStatus {
   /** Undefined until the leaderboard's first request starts. */
   isLoadingById: Partial<Record<LeaderboardId, boolean>>;
-  /** Whether the latest finished leaderboard request found the server unavailable. */
+  /** Whether the latest leaderboard request found the server unavailable. */
   isOffline: boolean;
 }
 
@@ -60,7 +60,8 @@ export function createRankingStore({
   const records = createRankingRecords(database);
   const { player, expiredName, pendingDelete, cache } = records;
   const requestStatus = createStore<RequestStatus>(() => ({ isLoadingById: {}, isOffline: false }));
-  const latestRequests = new Map<LeaderboardId, symbol>();
+  const latestRequestNumbers = new Map<LeaderboardId, number>();
+  let requestCount = 0;
 
   const getCurrentWeek = (): DateKey => getRankingWeek(today.refreshDate());
   const isCurrentPlayer = (playerId: string): boolean => player.get()?.playerId === playerId;
@@ -144,9 +145,9 @@ export function createRankingStore({
     },
 
     async refreshLeaderboard(id) {
-      const request = Symbol(id);
-      const isLatestRequest = (): boolean => latestRequests.get(id) === request;
-      latestRequests.set(id, request);
+      const requestNumber = ++requestCount;
+      const isLatestRequest = (): boolean => latestRequestNumbers.get(id) === requestNumber;
+      latestRequestNumbers.set(id, requestNumber);
       setLoading(id, true);
 
       const isOffline = await runAsPlayer(async playerId => {
@@ -160,8 +161,10 @@ export function createRankingStore({
         () => false,
         error => !isRefusal(error, 'unknown_player'),
       );
-      if (isLatestRequest()) {
+      if (requestNumber === requestCount) {
         requestStatus.setState({ isOffline });
+}
+ if (isLatestRequest()) {
  setLoading(id, false);
       }
     },
