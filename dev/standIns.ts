@@ -5,8 +5,13 @@ import type { KeyValueStorage } from '../src/services/storage';
 import { createFakeAds, type FakeAds } from './fakes/ads';
 import { createFakeBilling } from './fakes/billing';
 import { type AdjustableClock, createAdjustableClock } from './fakes/clock';
+import { createSwitchableConnectivity } from './fakes/connectivity';
 import { createSwitchableLifecycle } from './fakes/lifecycle';
 import { createSwitchableStorage } from './fakes/storage';
+import {
+  createSwitchableRanking,
+  selectRanking,
+} from './fakes/switchableRanking';
 import { createSwitches, type Switches } from './switches';
 
 /** The fakes that the phone dev entry, the preview and the tests all use. */
@@ -14,7 +19,9 @@ export interface StandIns {
   ads: FakeAds;
   billing: Services['billing'];
   clock: AdjustableClock;
+  connectivity: Services['connectivity'];
   lifecycle: Services['lifecycle'];
+  ranking: Services['ranking'];
   storage: Services['storage'];
 }
 
@@ -31,6 +38,7 @@ export function createDevEnvironment(
 ): DevEnvironment {
   const switches = createSwitches(devStorage);
   const clock = createAdjustableClock(deviceClock, devStorage);
+  const fakeRanking = createSwitchableRanking(clock, switches, devStorage);
   return {
     switches,
     devStorage,
@@ -38,7 +46,12 @@ export function createDevEnvironment(
       ads: createFakeAds(switches),
       billing: createFakeBilling(switches),
       clock,
+      connectivity: createSwitchableConnectivity(switches),
       lifecycle: createSwitchableLifecycle(deviceLifecycle, switches),
+      // A getter, because launch options are applied after this object is created.
+      get ranking() {
+        return selectRanking(fakeRanking, switches, devStorage);
+      },
       storage: createSwitchableStorage(appStorage, switches),
     },
   };

@@ -5,7 +5,11 @@ import type { KeyValueStorage } from '../src/services/storage';
 /** Each switch selects the behaviour of a fake. The first option is the default. The dev panel lists them all. */
 export const SWITCH_OPTIONS = {
   appState: ['foreground', 'background'],
+  network: ['online', 'offline'],
   photos: ['available', 'denied', 'cancelled', 'failed'],
+  rankingRivals: ['sample', 'none'],
+  /** Selecting `erased` deletes the players that joined. `unconfigured` applies at the next launch. */
+  rankingServer: ['available', 'timeout', 'erased', 'unconfigured'],
   storage: ['available', 'full'],
   ads: ['house', 'placeholder'],
   billingStore: ['reachable', 'unreachable', 'stalled'],

@@ -1,12 +1,24 @@
-import { joinRanking, leaveRanking, PLAYER_NAME, seedTaps, submitJoinForm, submitRenameForm } from './support/ranking';
+import {
+  joinRanking,
+  leaveRanking,
+  PLAYER_NAME,
+  seedTaps,
+  submitJoinForm,
+  submitRenameForm,
+} from './support/ranking';
 import { expect, test } from './support/test';
 
-test('joined and offline, the cached leaderboard shows with the offline banner', async ({ app, page }) => {
+test('joined and offline, the cached leaderboard shows with the offline banner', async ({
+  app,
+  page,
+}) => {
   await joinRanking(app, seedTaps(60_000));
   await app.setSwitches({ network: 'offline' });
   await app.advanceTime(2 * 60 * 60_000);
   await page.reload();
-  await expect(app.getElement('ranking-offline-banner')).toContainText('Offline. This ranking is from 2 hours ago');
+  await expect(app.getElement('ranking-offline-banner')).toContainText(
+    'Offline. This ranking is from 2 hours ago',
+  );
   await expect(app.getElement('ranking-own-row')).toContainText(PLAYER_NAME);
   await expect(app.getElement('ranking-row-4')).toBeVisible();
 });
@@ -35,7 +47,9 @@ test('the generated name can be replaced by another', async ({ app }) => {
   await expect(input).toHaveValue(/^\w+ \w+ \d\d$/);
 });
 
-test('a first join while offline keeps the name and succeeds on retry', async ({ app }) => {
+test('a first join while offline keeps the name and succeeds on retry', async ({
+  app,
+}) => {
   await app.launch('/ranking', { switches: { network: 'offline' } });
   await submitJoinForm(app);
   await expect(app.getElement('ranking-join-button')).toHaveText('Try again');
@@ -51,13 +65,19 @@ test('a rank outside the top 100 stays pinned in view', async ({ app }) => {
 });
 
 test('a game leaderboard ranks the best score of its grid', async ({ app }) => {
-  const gameScores = [{ id: 'a', grid: 3, score: 200, playedAt: '2027-03-01T10:00:00.000Z' }];
+  const gameScores = [
+    { id: 'a', grid: 3, score: 200, playedAt: '2027-03-01T10:00:00.000Z' },
+  ];
   await joinRanking(app, { seed: { gameScores } });
   await app.tapElement('ranking-leaderboard-segment-grid3');
-  await expect(app.getElement('ranking-own-row')).toHaveAccessibleName(`Rank 1, ${PLAYER_NAME} (you), 200 points`);
+  await expect(app.getElement('ranking-own-row')).toHaveAccessibleName(
+    `Rank 1, ${PLAYER_NAME} (you), 200 points`,
+  );
 });
 
-test('a player that the server no longer knows is offered Join again', async ({ app }) => {
+test('a player that the server no longer knows is offered Join again', async ({
+  app,
+}) => {
   await joinRanking(app, seedTaps(60_000));
   await app.setSwitches({ rankingServer: 'erased' });
   await app.tapElement('ranking-refresh-button');
@@ -65,7 +85,10 @@ test('a player that the server no longer knows is offered Join again', async ({ 
   await expect(app.getElement('ranking-own-row')).toContainText(PLAYER_NAME);
 });
 
-test('leaving while offline says so until the delete is sent', async ({ app, page }) => {
+test('leaving while offline says so until the delete is sent', async ({
+  app,
+  page,
+}) => {
   await joinRanking(app);
   await app.setSwitches({ network: 'offline' });
   await leaveRanking(app);
@@ -75,12 +98,16 @@ test('leaving while offline says so until the delete is sent', async ({ app, pag
   await expect(app.getElement('ranking-pending-notice')).toBeHidden();
 });
 
-test('a build without a server address says that the ranking is unavailable', async ({ app }) => {
+test('a build without a server address says that the ranking is unavailable', async ({
+  app,
+}) => {
   await app.launch('/ranking', { switches: { rankingServer: 'unconfigured' } });
   await expect(app.getElement('ranking-unavailable-state')).toBeVisible();
 });
 
-test('a rename while offline keeps the typed name and shows the failure', async ({ app }) => {
+test('a rename while offline keeps the typed name and shows the failure', async ({
+  app,
+}) => {
   await joinRanking(app);
   await app.setSwitches({ network: 'offline' });
   await submitRenameForm(app, 'Grace');

@@ -1,7 +1,13 @@
 import { startServerProcess } from '../server/testing/serverProcess';
 import { createTemporaryDatabase } from '../server/testing/temporaryDatabase';
 import { toDateKey } from '../src/domain/calendar';
-import { leaveRanking, PLAYER_NAME, seedTaps, submitJoinForm, submitRenameForm } from './support/ranking';
+import {
+  leaveRanking,
+  PLAYER_NAME,
+  seedTaps,
+  submitJoinForm,
+  submitRenameForm,
+} from './support/ranking';
 import { expect, test } from './support/test';
 
 let database;
@@ -9,7 +15,10 @@ let server;
 
 test.beforeAll(async () => {
   database = await createTemporaryDatabase();
-  server = await startServerProcess({ DATABASE_URL: database.url, ALLOWED_ORIGINS: process.env.PREVIEW_URL });
+  server = await startServerProcess({
+    DATABASE_URL: database.url,
+    ALLOWED_ORIGINS: process.env.PREVIEW_URL,
+  });
 });
 
 test.afterAll(async () => {
@@ -18,12 +27,21 @@ test.afterAll(async () => {
 });
 
 const listPlayers = () =>
-  database.runQuery('SELECT name, score FROM players LEFT JOIN weekly_taps USING (player_key)');
+  database.runQuery(
+    'SELECT name, score FROM players LEFT JOIN weekly_taps USING (player_key)',
+  );
 
-test('joins, submits, renames and leaves on the real server', async ({ app, page }) => {
+test('joins, submits, renames and leaves on the real server', async ({
+  app,
+  page,
+}) => {
   // The server refuses a week that is far from its own clock.
   const today = toDateKey(new Date());
-  await app.launch('/ranking', { ...seedTaps(1234, today), dateTime: `${today}T10:00:00`, rankingUrl: server.url });
+  await app.launch('/ranking', {
+    ...seedTaps(1234, today),
+    dateTime: `${today}T10:00:00`,
+    rankingUrl: server.url,
+  });
 
   await test.step('sends nothing before joining', async () => {
     await expect(app.getElement('ranking-disclosure-card')).toBeVisible();
@@ -38,7 +56,9 @@ test('joins, submits, renames and leaves on the real server', async ({ app, page
 
   await test.step("shows the server's message for a rejected name", async () => {
     await submitRenameForm(app, 'Bullshit');
-    await expect(page.getByText('That name could offend other players.')).toBeVisible();
+    await expect(
+      page.getByText('That name could offend other players.'),
+    ).toBeVisible();
     await page.getByRole('button', { name: 'Cancel' }).tap();
   });
 

@@ -25,10 +25,14 @@ function listSampleRivals(query: LeaderboardQuery): FakePlayer[] {
   const random = createSeededRandom(isWeekly ? 1 : Number(query.grid));
   const [minScore, maxScore] = isWeekly ? [120, 48_000] : [25, 110];
   return Array.from({ length: RIVAL_COUNT }, () => {
-    const score = Math.exp(drawUniform(random, Math.log(minScore), Math.log(maxScore)));
+    const score = Math.exp(
+      drawUniform(random, Math.log(minScore), Math.log(maxScore)),
+    );
     return {
       name: generatePlayerName(random),
-      scores: { [getBoardKey(query)]: { score: Math.round(score), sequenceNumber: 0 } },
+      scores: {
+        [getBoardKey(query)]: { score: Math.round(score), sequenceNumber: 0 },
+      },
     };
   });
 }
@@ -52,7 +56,9 @@ export function createSwitchableRanking(
     getDate: clock.getDate,
     getMode,
     listRivals: query =>
-      switches.getState().rankingRivals === 'sample' ? listSampleRivals(query) : [],
+      switches.getState().rankingRivals === 'sample'
+        ? listSampleRivals(query)
+        : [],
     data: storedText ? JSON.parse(storedText) : undefined,
     onChange: data => devStorage.set(DATA_KEY, JSON.stringify(data)),
   });
@@ -75,6 +81,8 @@ export function selectRanking(
     return null;
   }
   // Never EXPO_PUBLIC_RANKING_URL: sample data must not reach the production server.
-  const url = devStorage.getString(RANKING_URL_KEY) ?? process.env.EXPO_PUBLIC_DEV_RANKING_URL;
+  const url =
+    devStorage.getString(RANKING_URL_KEY) ??
+    process.env.EXPO_PUBLIC_DEV_RANKING_URL;
   return url ? createRankingClient(url) : fake;
 }

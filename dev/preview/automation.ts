@@ -1,4 +1,5 @@
 import type { Services } from '../../src/services/services';
+import { RANKING_URL_KEY } from '../fakes/switchableRanking';
 import { type Seed, writeSeed } from '../seeds';
 import type { DevEnvironment } from '../standIns';
 import type { SwitchValues } from '../switches';
@@ -8,6 +9,8 @@ const LAUNCH_APPLIED_KEY = 'launchOptionsApplied';
 export interface LaunchOptions {
   /** Local date and time at launch, in ISO 8601 format. */
   dateTime?: string;
+  /** The address of a real ranking server, used instead of the fake. */
+  rankingUrl?: string;
   seed?: Seed;
   switches?: Partial<SwitchValues>;
 }
@@ -33,6 +36,9 @@ export function applyLaunchOptions({
   devStorage.set(LAUNCH_APPLIED_KEY, 'true');
   if (options.dateTime) {
     standIns.clock.setDate(new Date(options.dateTime));
+  }
+  if (options.rankingUrl) {
+    devStorage.set(RANKING_URL_KEY, options.rankingUrl);
   }
   writeSeed(standIns.storage, options.seed ?? {});
   switches.setState(options.switches ?? {});

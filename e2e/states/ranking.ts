@@ -1,4 +1,10 @@
-import { joinRanking, leaveRanking, seedTaps, submitJoinForm, submitRenameForm } from '../support/ranking';
+import {
+  joinRanking,
+  leaveRanking,
+  seedTaps,
+  submitJoinForm,
+  submitRenameForm,
+} from '../support/ranking';
 import type { ScreenStates } from '../support/screenStates';
 
 export const states: ScreenStates = {
@@ -58,5 +64,6 @@ export const states: ScreenStates = {
     await app.tapElement('ranking-refresh-button');
     await app.getElement('ranking-expired-notice').waitFor();
   },
-  unavailable: app => app.launch('/ranking', { switches: { rankingServer: 'unconfigured' } }),
+  unavailable: app =>
+    app.launch('/ranking', { switches: { rankingServer: 'unconfigured' } }),
 };

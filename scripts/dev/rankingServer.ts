@@ -4,7 +4,10 @@ import path from 'node:path';
 const SERVER_ENTRY = path.join(__dirname, '../../server/main.ts');
 
 /** Starts the real ranking server on RANKING_PORT, open to the preview on `previewPort`. */
-export function spawnRankingServer(previewPort: string): { child: ChildProcess; url: string } {
+export function spawnRankingServer(previewPort: string): {
+  child: ChildProcess;
+  url: string;
+} {
   const port = process.env.RANKING_PORT ?? '3000';
   const url = `http://127.0.0.1:${port}`;
   console.log(`Starting the ranking server on ${url}`);

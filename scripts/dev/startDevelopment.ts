@@ -1,7 +1,22 @@
 import { spawnExpo } from '../expoCommand';
+import { spawnRankingServer } from './rankingServer';
 
 const port = process.env.PORT ?? '8081';
-const metro = spawnExpo(['start', '--web', '--localhost', '--port', port]);
+const ranking = process.env.DATABASE_URL ? spawnRankingServer(port) : null;
+const metro = spawnExpo(
+  ['start', '--web', '--localhost', '--port', port],
+  ranking ? { EXPO_PUBLIC_DEV_RANKING_URL: ranking.url } : {},
+);
+const children = ranking ? [metro, ranking.child] : [metro];
 
-process.on('SIGTERM', () => metro.kill());
-metro.on('exit', exitCode => process.exit(exitCode ?? 0));
+function stopChildren(): void {
+  children.forEach(child => child.kill());
+}
+
+process.on('SIGTERM', stopChildren);
+for (const child of children) {
+  child.on('exit', exitCode => {
+    process.exitCode ||= exitCode ?? 0;
+    stopChildren();
+  });
+}

@@ -93,7 +93,12 @@ export type Player = z.infer<typeof playerSchema>;
 
 /** Refusals that a retry of the same request cannot fix. */
 export const refusalSchema = z.object({
-  code: z.enum(['invalid_request', 'name_rejected', 'submission_rejected', 'unknown_player']),
+  code: z.enum([
+    'invalid_request',
+    'name_rejected',
+    'submission_rejected',
+    'unknown_player',
+  ]),
   message: z.string(),
 });
 export type RefusalCode = z.infer<typeof refusalSchema>['code'];

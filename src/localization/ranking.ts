@@ -18,35 +18,58 @@ export const rankingStrings = {
   disclosureTitle: 'What is sent if you join',
   disclosure: {
     name: { title: 'Your ranking name', description: 'Shown to other players' },
-    taps: { title: 'Your weekly taps', description: 'One total and its week, shown to other players' },
-    scores: { title: 'Your best game scores', description: 'For 2×2 and 3×3, shown to other players' },
-    playerId: { title: 'A random player ID', description: 'Proves that the entry is yours, never shown' },
+    taps: {
+      title: 'Your weekly taps',
+      description: 'One total and its week, shown to other players',
+    },
+    scores: {
+      title: 'Your best game scores',
+      description: 'For 2×2 and 3×3, shown to other players',
+    },
+    playerId: {
+      title: 'A random player ID',
+      description: 'Proves that the entry is yours, never shown',
+    },
   },
-  disclosureFooter: 'Nothing else is sent. Leave at any time and all of it is deleted.',
+  disclosureFooter:
+    'Nothing else is sent. Leave at any time and all of it is deleted.',
   nameLabel: 'Ranking name',
   nameHint: `${MIN_NAME_LENGTH} to ${MAX_NAME_LENGTH} letters, digits or spaces`,
   suggestName: 'Suggest another name',
   join: 'Join the ranking',
   joinAgain: 'Join again',
-  requestFailed: 'Couldn’t reach the ranking. Check your connection and try again.',
-  playerExpired: 'Your entry is no longer in the ranking. Join again to put your taps and scores back.',
+  requestFailed:
+    'Couldn’t reach the ranking. Check your connection and try again.',
+  playerExpired:
+    'Your entry is no longer in the ranking. Join again to put your taps and scores back.',
 
   leaderboardLabel: 'Leaderboard',
   leaderboards: { weekly: 'Weekly taps', grid2: 'Game 2×2', grid3: 'Game 3×3' },
   refresh: 'Refresh the ranking',
   allTimeBest: 'All-time best scores',
   formatDaysLeft: (dayCount: number): string =>
-    dayCount === 1 ? 'This week · last day' : `This week · ${dayCount} days left`,
-  formatPastWeek: (monday: Date): string => `Week of ${format(monday, 'd MMMM')}`,
+    dayCount === 1
+      ? 'This week · last day'
+      : `This week · ${dayCount} days left`,
+  formatPastWeek: (monday: Date): string =>
+    `Week of ${format(monday, 'd MMMM')}`,
   formatVacantRank: (rank: number): string => `Rank ${rank} is open`,
   you: 'You',
   formatOwnName: (name: string): string => `${name} (you)`,
-  formatRow: (rank: number, name: string, score: number, unit: ScoreUnit): string =>
+  formatRow: (
+    rank: number,
+    name: string,
+    score: number,
+    unit: ScoreUnit,
+  ): string =>
     `Rank ${formatCount(rank)}, ${name}, ${formatQuantity(score, unit)}`,
   leading: 'You’re in the lead',
   formatGap: (gap: number, rank: number): string =>
     `${formatCount(gap)} more for #${rank}`,
-  unranked: { tap: 'Tap any key to get a rank', point: 'Play a round to get a rank' },
+  unranked: {
+    tap: 'Tap any key to get a rank',
+    point: 'Play a round to get a rank',
+  },
 
   emptyTitle: 'First place is open',
   emptyMessage: {
@@ -59,7 +82,9 @@ export const rankingStrings = {
   offline: 'Offline. Your taps and scores will be sent when you reconnect.',
   formatOffline: (fetchedAt: Date, now: Date): string => {
     const age =
-      now.getTime() - fetchedAt.getTime() < MINUTE_MS ? 'a moment' : formatDistanceStrict(fetchedAt, now);
+      now.getTime() - fetchedAt.getTime() < MINUTE_MS
+        ? 'a moment'
+        : formatDistanceStrict(fetchedAt, now);
     return `Offline. This ranking is from ${age} ago. New taps will be sent when you reconnect.`;
   },
 
@@ -71,5 +96,6 @@ export const rankingStrings = {
     'Your name, taps and scores are deleted from the ranking. Your records on this device stay.',
   leaveConfirm: 'Leave and delete',
   left: 'You left the ranking and your entry was deleted.',
-  deletePending: 'You left the ranking. Your entry will be deleted as soon as you’re back online.',
+  deletePending:
+    'You left the ranking. Your entry will be deleted as soon as you’re back online.',
 };

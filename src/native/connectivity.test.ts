@@ -15,6 +15,8 @@ it('reports only changes of the connection state', () => {
   const listener = jest.fn();
   createDeviceConnectivity().subscribe(listener);
   const [emitState] = NetInfo.addEventListener.mock.lastCall;
-  [null, true, false, false, true, true].forEach(isConnected => emitState({ isConnected }));
+  [null, true, false, false, true, true].forEach(isConnected =>
+    emitState({ isConnected }),
+  );
   expect(listener.mock.calls).toEqual([[false], [true]]);
 });

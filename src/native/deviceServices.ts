@@ -5,8 +5,10 @@ import { subscribeToAudioBecomingNoisy } from './audioRoute';
 import { createStoreBilling } from './billing';
 import { deviceClock } from './clock';
 import { createDeviceHaptics } from './haptics';
+import { createDeviceConnectivity } from './connectivity';
 import { deviceLifecycle } from './lifecycle';
 import { devicePhotos } from './photos';
+import { createReleaseRanking } from './ranking';
 import { deviceRegion } from './region';
 import { createDeviceStorage } from './storage';
 
@@ -21,9 +23,11 @@ export function createDeviceServices(): Services {
     billing: createStoreBilling(),
     clock: deviceClock,
     haptics: createDeviceHaptics(),
+    connectivity: createDeviceConnectivity(),
     lifecycle: deviceLifecycle,
     photos: devicePhotos,
     random: Math.random,
+    ranking: createReleaseRanking(process.env.EXPO_PUBLIC_RANKING_URL),
     region: deviceRegion,
     storage: createDeviceStorage(),
   };

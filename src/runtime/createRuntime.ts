@@ -16,6 +16,10 @@ import {
   createSubscriptionStore,
   type SubscriptionStore,
 } from '../stores/subscriptionStore';
+import {
+  createRankingStore,
+  type RankingStore,
+} from '../stores/ranking/rankingStore';
 import { createTapCounter, type TapCounter } from '../stores/tapCounter';
 import { createToastStore, type ToastStore } from '../stores/toastStore';
 import { createTodayStore, type TodayStore } from '../stores/todayStore';
@@ -30,6 +34,8 @@ export interface Runtime extends UserStores {
   library: DesignLibrary;
   missingPhotos: MissingPhotos;
   subscription: SubscriptionStore;
+  /** Null in a build without a server address. */
+  ranking: RankingStore | null;
   tapCounter: TapCounter;
   toasts: ToastStore;
   today: TodayStore;
@@ -60,6 +66,16 @@ export function createRuntime(services: Services): Runtime {
     library: createDesignLibrary(userStores, tapCounter, services),
     missingPhotos: createMissingPhotos(),
     subscription: createSubscriptionStore(database, services.billing),
+    ranking:
+      services.ranking &&
+      createRankingStore({
+        ...userStores,
+        service: services.ranking,
+        clock: services.clock,
+        database,
+        tapCounter,
+        today,
+      }),
     tapCounter,
     toasts,
     today,

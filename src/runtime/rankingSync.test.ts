@@ -36,7 +36,8 @@ async function getServerScores(query = { kind: 'weekly', week: WEEK }) {
   return (await server.getLeaderboard(query, null)).rows.map(row => row.score);
 }
 
-const getServerNames = () => Object.values(server.data.players).map(player => player.name);
+const getServerNames = () =>
+  Object.values(server.data.players).map(player => player.name);
 
 beforeEach(async () => {
   jest.useFakeTimers();
@@ -45,7 +46,9 @@ beforeEach(async () => {
       { date: '2027-03-07', taps: 500 },
       { date: '2027-03-08', taps: 10 },
     ],
-    gameScores: [{ id: 'a', grid: 3, score: 41, playedAt: '2027-03-01T10:00:00.000Z' }],
+    gameScores: [
+      { id: 'a', grid: 3, score: 41, playedAt: '2027-03-01T10:00:00.000Z' },
+    ],
   }));
   server = services.ranking;
   switches.setState({ rankingRivals: 'none' });
@@ -74,7 +77,9 @@ describe('submissions', () => {
 
   it('counts the taps from Monday and omits the weeks before joining', async () => {
     expect(await getServerScores()).toEqual([10]);
-    expect(await getServerScores({ kind: 'weekly', week: '2027-03-01' })).toEqual([]);
+    expect(
+      await getServerScores({ kind: 'weekly', week: '2027-03-01' }),
+    ).toEqual([]);
   });
 
   it('includes the best game scores', async () => {
@@ -89,7 +94,9 @@ describe('submissions', () => {
 
   it('does not repeat unchanged totals', async () => {
     await launchApp();
-    expect(server.calls.filter(call => call === 'submitWeekly')).toHaveLength(1);
+    expect(server.calls.filter(call => call === 'submitWeekly')).toHaveLength(
+      1,
+    );
   });
 
   it('retries when the connection returns', async () => {
@@ -117,7 +124,9 @@ describe('submissions', () => {
     runtime.tapCounter.addTap();
     await setSwitches({ network: 'online' });
     expect(await getServerScores()).toEqual([11]);
-    expect(await getServerScores({ kind: 'weekly', week: NEXT_WEEK })).toEqual([1]);
+    expect(await getServerScores({ kind: 'weekly', week: NEXT_WEEK })).toEqual([
+      1,
+    ]);
   });
 
   it('keeps totals that were queued while an older submission was in flight', async () => {
@@ -219,7 +228,9 @@ describe('delete all', () => {
   it('keeps only the pending delete when offline, and tells the user', async () => {
     await deleteAllOffline();
     expect(listRankingKeys()).toEqual(['ranking/pendingDelete']);
-    expect(runtime.toasts.store.getState().message).toBe(rankingStrings.deletePending);
+    expect(runtime.toasts.store.getState().message).toBe(
+      rankingStrings.deletePending,
+    );
   });
 
   it('sends the pending delete after a second delete all and a restart', async () => {

@@ -6,7 +6,13 @@ import type { Runtime } from './createRuntime';
  * Sends queued ranking writes on launch, on entering and leaving the foreground, when the
  * connection returns and at midnight. "Delete all" leaves the ranking.
  */
-export function startRankingSync({ ranking, services, today, toasts, dataDeletion }: Runtime): Unsubscribe {
+export function startRankingSync({
+  ranking,
+  services,
+  today,
+  toasts,
+  dataDeletion,
+}: Runtime): Unsubscribe {
   if (!ranking) {
     return () => {};
   }

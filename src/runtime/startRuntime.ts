@@ -3,6 +3,7 @@ import { startAudioLifecycle } from './audioLifecycle';
 import type { Runtime } from './createRuntime';
 import { startDateRollover } from './dateRollover';
 import { startEntitlementChecks } from './entitlementChecks';
+import { startRankingSync } from './rankingSync';
 import { startTapFlushing } from './tapFlushing';
 import { startUnlockAnnouncements } from './unlockAnnouncements';
 import { startWeeklyGoalUpdates } from './weeklyGoalUpdates';
@@ -12,6 +13,7 @@ const TASKS: readonly ((runtime: Runtime) => Unsubscribe)[] = [
   startAudioLifecycle,
   startDateRollover,
   startEntitlementChecks,
+  startRankingSync,
   startTapFlushing,
   startUnlockAnnouncements,
   startWeeklyGoalUpdates,

@@ -4,8 +4,10 @@ import type { AudioService } from './audio';
 import type { BillingService } from './billing';
 import type { Clock } from './clock';
 import type { Haptics } from './haptics';
+import type { Connectivity } from './connectivity';
 import type { Lifecycle } from './lifecycle';
 import type { PhotoService } from './photos';
+import type { RankingService } from './ranking';
 import type { Region } from './region';
 import type { KeyValueStorage } from './storage';
 
@@ -16,9 +18,12 @@ export interface Services {
   billing: BillingService;
   clock: Clock;
   haptics: Haptics;
+  connectivity: Connectivity;
   lifecycle: Lifecycle;
   photos: PhotoService;
   random: RandomSource;
+  /** Null in a build without a server address. */
+  ranking: RankingService | null;
   region: Region;
   storage: KeyValueStorage;
 }

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { TextInput, type TextInputProps, View } from 'react-native';
 import { createThemedStyles, useColors } from '../../styles/theme';
 import { MIN_TOUCH_SIZE, radii, spacing } from '../../styles/tokens';
@@ -11,12 +11,15 @@ interface TextFieldProps extends Omit<TextInputProps, 'maxLength' | 'style'> {
   hint?: string;
   /** Replaces `hint` and marks the field as invalid. */
   error?: string | null;
+  /** A button beside the input. */
+  accessory?: ReactNode;
 }
 
 export function TextField({
   label,
   hint,
   error,
+  accessory,
   ...inputProps
 }: TextFieldProps): ReactElement {
   const styles = useStyles();
@@ -27,13 +30,16 @@ export function TextField({
       <AppText variant="smallLabel" color="secondaryText">
         {label}
       </AppText>
-      <TextInput
-        disableFullscreenUI
-        {...inputProps}
-        aria-label={label}
-        placeholderTextColor={colors.secondaryText}
-        style={[styles.input, Boolean(error) && styles.invalid]}
-      />
+      <View style={styles.inputRow}>
+        <TextInput
+          disableFullscreenUI
+          {...inputProps}
+          aria-label={label}
+          placeholderTextColor={colors.secondaryText}
+          style={[styles.input, Boolean(error) && styles.invalid]}
+        />
+        {accessory}
+      </View>
       {message ? (
         <AppText
           variant="caption"
@@ -49,7 +55,10 @@ export function TextField({
 
 const useStyles = createThemedStyles(colors => ({
   field: { gap: spacing.xs },
+  inputRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   input: {
+    flex: 1,
+    minWidth: 0,
     minHeight: MIN_TOUCH_SIZE,
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.md,

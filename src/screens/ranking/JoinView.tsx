@@ -26,13 +26,20 @@ export function JoinView({ ranking }: JoinViewProps): ReactElement {
   const { random } = useServices();
   const expiredName = useStore(ranking.expiredName.store);
   const isDeletePending = useStore(ranking.pendingDelete.store, Boolean);
-  const form = useNameForm(() => expiredName ?? generatePlayerName(random), ranking.joinRanking);
+  const form = useNameForm(
+    () => expiredName ?? generatePlayerName(random),
+    ranking.joinRanking,
+  );
   const { disclosure } = rankingStrings;
 
   return (
     <ScrollScreen title={sectionTitles.ranking} testID="ranking-screen">
       {expiredName !== null && (
-        <Notice tone="warning" message={rankingStrings.playerExpired} testID="ranking-expired-notice" />
+        <Notice
+          tone="warning"
+          message={rankingStrings.playerExpired}
+          testID="ranking-expired-notice"
+        />
       )}
       {isDeletePending && (
         <Notice
@@ -61,8 +68,16 @@ export function JoinView({ ranking }: JoinViewProps): ReactElement {
         </AppText>
         <RowContent icon="account-outline" accent="blue" {...disclosure.name} />
         <RowContent icon="gesture-tap" accent="violet" {...disclosure.taps} />
-        <RowContent icon="gamepad-variant" accent="amber" {...disclosure.scores} />
-        <RowContent icon="key-outline" accent="green" {...disclosure.playerId} />
+        <RowContent
+          icon="gamepad-variant"
+          accent="amber"
+          {...disclosure.scores}
+        />
+        <RowContent
+          icon="key-outline"
+          accent="green"
+          {...disclosure.playerId}
+        />
         <AppText variant="caption" color="secondaryText">
           {rankingStrings.disclosureFooter}
         </AppText>
@@ -70,7 +85,11 @@ export function JoinView({ ranking }: JoinViewProps): ReactElement {
       <Card>
         <NameFields
           form={form}
-          submitLabel={expiredName === null ? rankingStrings.join : rankingStrings.joinAgain}
+          submitLabel={
+            expiredName === null
+              ? rankingStrings.join
+              : rankingStrings.joinAgain
+          }
           testID="ranking-join-button"
         />
       </Card>

@@ -18,7 +18,10 @@ interface LeaderboardSummaryProps {
 }
 
 /** The offline banner and the podium. */
-export function LeaderboardSummary({ state, rows }: LeaderboardSummaryProps): ReactElement {
+export function LeaderboardSummary({
+  state,
+  rows,
+}: LeaderboardSummaryProps): ReactElement {
   const { leaderboard, isLoading, isOffline } = state;
   const today = useToday();
   return (
@@ -27,7 +30,11 @@ export function LeaderboardSummary({ state, rows }: LeaderboardSummaryProps): Re
       {(leaderboard || isLoading) && (
         <Podium
           rows={rows}
-          caption={leaderboard ? formatPeriod(leaderboard, today) : commonStrings.loading}
+          caption={
+            leaderboard
+              ? formatPeriod(leaderboard, today)
+              : commonStrings.loading
+          }
           action={<RefreshButton {...state} />}
         />
       )}
@@ -36,7 +43,10 @@ export function LeaderboardSummary({ state, rows }: LeaderboardSummaryProps): Re
 }
 
 /** The alternative to pull to refresh, for screen readers and switch access. */
-function RefreshButton({ isLoading, refreshLeaderboard }: LeaderboardState): ReactElement {
+function RefreshButton({
+  isLoading,
+  refreshLeaderboard,
+}: LeaderboardState): ReactElement {
   const colors = useColors();
   return (
     <Touchable
@@ -46,7 +56,11 @@ function RefreshButton({ isLoading, refreshLeaderboard }: LeaderboardState): Rea
       testID="ranking-refresh-button"
       style={styles.button}
     >
-      {isLoading ? <ActivityIndicator aria-hidden color={colors.text} /> : <Icon name="refresh" />}
+      {isLoading ? (
+        <ActivityIndicator aria-hidden color={colors.text} />
+      ) : (
+        <Icon name="refresh" />
+      )}
     </Touchable>
   );
 }

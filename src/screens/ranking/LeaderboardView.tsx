@@ -1,5 +1,11 @@
 import { type ReactElement, useState } from 'react';
-import { FlatList, RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
+import {
+  FlatList,
+  RefreshControl,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
 import { Button } from '../../components/controls/Button';
 import { ScreenHeader } from '../../components/controls/ScreenHeader';
 import { SegmentedRow } from '../../components/controls/SegmentedRow';
@@ -7,7 +13,10 @@ import { useScreenPadding } from '../../hooks/useScreenPadding';
 import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { sectionTitles } from '../../localization/common';
 import { rankingStrings } from '../../localization/ranking';
-import { LEADERBOARD_IDS, type LeaderboardId } from '../../stores/ranking/rankingRecords';
+import {
+  LEADERBOARD_IDS,
+  type LeaderboardId,
+} from '../../stores/ranking/rankingRecords';
 import type { RankingStore } from '../../stores/ranking/rankingStore';
 import { useColors } from '../../styles/theme';
 import { MAX_CONTENT_WIDTH, spacing } from '../../styles/tokens';
@@ -27,14 +36,19 @@ interface LeaderboardViewProps {
 }
 
 /** The joined user's view. In landscape the podium sits beside the list instead of above it. */
-export function LeaderboardView({ ranking, playerName }: LeaderboardViewProps): ReactElement {
+export function LeaderboardView({
+  ranking,
+  playerName,
+}: LeaderboardViewProps): ReactElement {
   const colors = useColors();
   const padding = useScreenPadding();
   const { isLandscape } = useWindowLayout();
   const [leaderboardId, setLeaderboardId] = useState<LeaderboardId>('weekly');
   const [openDialog, setOpenDialog] = useState<'rename' | 'leave' | null>(null);
   const state = useLeaderboard(ranking, leaderboardId);
-  const rows = state.leaderboard ? toDisplayRows(state.leaderboard, playerName) : [];
+  const rows = state.leaderboard
+    ? toDisplayRows(state.leaderboard, playerName)
+    : [];
   const closeDialog = (): void => setOpenDialog(null);
 
   const selector = (
@@ -76,7 +90,7 @@ export function LeaderboardView({ ranking, playerName }: LeaderboardViewProps): 
             data={rows.slice(PODIUM_RANKS.length)}
             keyExtractor={row => String(row.rank)}
             renderItem={({ item }) => <RankRow row={item} />}
-            ListHeaderComponent={isLandscape ? null : summary}
+            ListHeaderComponent={isLandscape ? undefined : summary}
             ListEmptyComponent={<ListPlaceholder {...state} />}
             refreshControl={
               <RefreshControl
@@ -99,15 +113,28 @@ export function LeaderboardView({ ranking, playerName }: LeaderboardViewProps): 
           />
         </View>
       </View>
-      {openDialog === 'rename' && <RenameDialog ranking={ranking} playerName={playerName} onClose={closeDialog} />}
-      {openDialog === 'leave' && <LeaveDialog ranking={ranking} onClose={closeDialog} />}
+      {openDialog === 'rename' && (
+        <RenameDialog
+          ranking={ranking}
+          playerName={playerName}
+          onClose={closeDialog}
+        />
+      )}
+      {openDialog === 'leave' && (
+        <LeaveDialog ranking={ranking} onClose={closeDialog} />
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
-  panes: { flex: 1, flexDirection: 'row', justifyContent: 'center', gap: spacing.md },
+  panes: {
+    flex: 1,
+    flexDirection: 'row',
+    justifyContent: 'center',
+    gap: spacing.md,
+  },
   pane: { flex: 1, maxWidth: MAX_CONTENT_WIDTH, gap: spacing.sm },
   scrollContent: { flexGrow: 1, gap: spacing.sm },
 });

@@ -9,7 +9,10 @@ interface LeaveDialogProps {
   onClose: () => void;
 }
 
-export function LeaveDialog({ ranking, onClose }: LeaveDialogProps): ReactElement {
+export function LeaveDialog({
+  ranking,
+  onClose,
+}: LeaveDialogProps): ReactElement {
   const { toasts } = useRuntime();
 
   async function confirmLeave(): Promise<void> {

@@ -31,7 +31,11 @@ export function ListPlaceholder({
         message={rankingStrings.errorMessage}
         testID="ranking-error-state"
       >
-        <Button label={commonStrings.retry} onPress={refreshLeaderboard} testID="ranking-retry-button" />
+        <Button
+          label={commonStrings.retry}
+          onPress={refreshLeaderboard}
+          testID="ranking-retry-button"
+        />
       </EmptyState>
     );
   }

@@ -14,7 +14,10 @@ interface MedalKeycapProps {
   baseSize: number;
 }
 
-export function MedalKeycap({ rank, baseSize }: MedalKeycapProps): ReactElement {
+export function MedalKeycap({
+  rank,
+  baseSize,
+}: MedalKeycapProps): ReactElement {
   return (
     <Keycap
       material="metal"

@@ -17,7 +17,11 @@ interface NameFieldsProps {
 }
 
 /** The name input, the request's error and the submit button. */
-export function NameFields({ form, submitLabel, testID }: NameFieldsProps): ReactElement {
+export function NameFields({
+  form,
+  submitLabel,
+  testID,
+}: NameFieldsProps): ReactElement {
   const { random } = useServices();
   const hasFailed = form.status === 'failed';
   return (

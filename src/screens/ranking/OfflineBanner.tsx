@@ -15,7 +15,10 @@ export function OfflineBanner({ fetchedAt }: OfflineBannerProps): ReactElement {
   const [now, setNow] = useState(() => clock.getDate());
 
   useEffect(() => {
-    const timer = setInterval(() => setNow(clock.getDate()), AGE_UPDATE_INTERVAL_MS);
+    const timer = setInterval(
+      () => setNow(clock.getDate()),
+      AGE_UPDATE_INTERVAL_MS,
+    );
     return () => clearInterval(timer);
   }, [clock]);
 
@@ -23,7 +26,11 @@ export function OfflineBanner({ fetchedAt }: OfflineBannerProps): ReactElement {
     <Notice
       tone="warning"
       icon="cloud-off-outline"
-      message={fetchedAt ? rankingStrings.formatOffline(new Date(fetchedAt), now) : rankingStrings.offline}
+      message={
+        fetchedAt
+          ? rankingStrings.formatOffline(new Date(fetchedAt), now)
+          : rankingStrings.offline
+      }
       testID="ranking-offline-banner"
     />
   );

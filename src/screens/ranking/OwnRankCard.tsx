@@ -17,7 +17,11 @@ interface OwnRankCardProps {
 }
 
 /** The user's own rank, pinned below the list. */
-export function OwnRankCard({ playerName, leaderboard, onRename }: OwnRankCardProps): ReactElement {
+export function OwnRankCard({
+  playerName,
+  leaderboard,
+  onRename,
+}: OwnRankCardProps): ReactElement {
   const styles = useStyles();
   const colors = useColors();
   const ownRow = leaderboard?.ownRow;
@@ -35,13 +39,19 @@ export function OwnRankCard({ playerName, leaderboard, onRename }: OwnRankCardPr
           </AppText>
           {leaderboard && (
             <AppText variant="caption" color="onPrimary">
-              {ownRow && `${formatQuantity(ownRow.score, getScoreUnit(leaderboard.id))} · `}
+              {ownRow &&
+                `${formatQuantity(ownRow.score, getScoreUnit(leaderboard.id))} · `}
               {formatNextGoal(leaderboard)}
             </AppText>
           )}
         </View>
       </View>
-      <Touchable label={rankingStrings.rename} onPress={onRename} testID="ranking-rename-button" style={styles.button}>
+      <Touchable
+        label={rankingStrings.rename}
+        onPress={onRename}
+        testID="ranking-rename-button"
+        style={styles.button}
+      >
         <Icon name="pencil-outline" color={colors.onPrimary} />
       </Touchable>
     </View>
@@ -57,7 +67,12 @@ const useStyles = createThemedStyles(colors => ({
     backgroundColor: colors.primary,
     boxShadow: shadows.raised,
   },
-  summary: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  summary: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+  },
   rank: {
     minWidth: 48,
     alignItems: 'center',

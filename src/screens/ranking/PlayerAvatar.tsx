@@ -5,9 +5,16 @@ import { AVATAR_COLORS } from './artworkColors';
 const AVATAR_SIZE = 40;
 
 /** A keycap with the name's initial, in a colour derived from the name. */
-export const PlayerAvatar = memo(function PlayerAvatarView({ name }: { name: string }): ReactElement {
+export const PlayerAvatar = memo(function PlayerAvatarView({
+  name,
+}: {
+  name: string;
+}): ReactElement {
   const characters = Array.from(name);
-  const nameHash = characters.reduce((sum, character) => sum + character.charCodeAt(0), 0);
+  const nameHash = characters.reduce(
+    (sum, character) => sum + character.charCodeAt(0),
+    0,
+  );
   return (
     <Keycap
       material="abs"

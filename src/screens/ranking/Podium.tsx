@@ -7,7 +7,11 @@ import { formatCount } from '../../localization/format';
 import { rankingStrings } from '../../localization/ranking';
 import { COLORS } from '../../styles/colors';
 import { radii, spacing } from '../../styles/tokens';
-import { MEDAL_COLORS, PEDESTAL_HIGHLIGHT, PEDESTAL_IMAGE } from './artworkColors';
+import {
+  MEDAL_COLORS,
+  PEDESTAL_HIGHLIGHT,
+  PEDESTAL_IMAGE,
+} from './artworkColors';
 import { type DisplayRow, formatRowLabel } from './displayRows';
 import { MedalKeycap, PODIUM_RANKS, type PodiumRank } from './MedalKeycap';
 import { PodiumBackdrop } from './PodiumBackdrop';
@@ -52,19 +56,38 @@ function PodiumColumn({ rank, row }: PodiumColumnProps): ReactElement {
     <View
       accessible
       role="group"
-      aria-label={row ? formatRowLabel(row) : rankingStrings.formatVacantRank(rank)}
+      aria-label={
+        row ? formatRowLabel(row) : rankingStrings.formatVacantRank(rank)
+      }
       testID={row?.isOwn ? 'ranking-own-row' : `ranking-row-${rank}`}
       style={styles.column}
     >
-      {rank === 1 && row && <Icon name="crown" size={26} color={MEDAL_COLORS[1]} />}
+      {rank === 1 && row && (
+        <Icon name="crown" size={26} color={MEDAL_COLORS[1]} />
+      )}
       <View style={[styles.medal, !row && styles.vacant]}>
         <MedalKeycap rank={rank} baseSize={isTablet ? 96 : 64} />
       </View>
-      <View style={[styles.pedestal, { paddingBottom: PEDESTAL_PADDING[rank] }, row?.isOwn && styles.ownPedestal]}>
-        <AppText variant="heading" color={row?.isOwn ? 'onPrimary' : 'text'} isCentered>
+      <View
+        style={[
+          styles.pedestal,
+          { paddingBottom: PEDESTAL_PADDING[rank] },
+          row?.isOwn && styles.ownPedestal,
+        ]}
+      >
+        <AppText
+          variant="heading"
+          color={row?.isOwn ? 'onPrimary' : 'text'}
+          isCentered
+        >
           {row ? formatCount(row.score) : '–'}
         </AppText>
-        <AppText variant="smallLabel" color={row?.isOwn ? 'onPrimary' : 'text'} isCentered style={styles.name}>
+        <AppText
+          variant="smallLabel"
+          color={row?.isOwn ? 'onPrimary' : 'text'}
+          isCentered
+          style={styles.name}
+        >
           {row?.name}
         </AppText>
       </View>

@@ -5,7 +5,10 @@ import { radii } from '../../styles/tokens';
 import { BACKDROP_COLOR, BACKDROP_IMAGE } from './artworkColors';
 
 /** A dark, spotlit card. Its children take the dark scheme's colours. */
-export function PodiumBackdrop({ style, ...viewProps }: ViewProps): ReactElement {
+export function PodiumBackdrop({
+  style,
+  ...viewProps
+}: ViewProps): ReactElement {
   return (
     <ColorSchemeContext value="dark">
       <View {...viewProps} style={[styles.backdrop, style]} />

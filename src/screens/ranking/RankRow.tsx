@@ -23,14 +23,23 @@ export function RankRow({ row }: RankRowProps): ReactElement {
       testID={isOwn ? 'ranking-own-row' : `ranking-row-${rank}`}
       style={[styles.row, isOwn && styles.ownRow]}
     >
-      <AppText variant="label" color={isOwn ? 'primary' : 'secondaryText'} isCentered style={styles.rank}>
+      <AppText
+        variant="label"
+        color={isOwn ? 'primary' : 'secondaryText'}
+        isCentered
+        style={styles.rank}
+      >
         {rank}
       </AppText>
       <PlayerAvatar name={name} />
       <AppText variant="label" style={styles.name}>
         {isOwn ? rankingStrings.formatOwnName(name) : name}
       </AppText>
-      <AppText variant="label" color={isOwn ? 'primary' : 'text'} style={styles.score}>
+      <AppText
+        variant="label"
+        color={isOwn ? 'primary' : 'text'}
+        style={styles.score}
+      >
         {formatCount(score)}
       </AppText>
     </View>

@@ -15,6 +15,8 @@ it('fetches the leaderboard again on pull to refresh', async () => {
   await fireEvent.press(screen.getByTestId('ranking-join-button'));
   await screen.findByTestId('ranking-row-4');
   switches.setState({ rankingRivals: 'none' });
-  await act(() => screen.getByTestId('ranking-list').props.refreshControl.props.onRefresh());
+  await act(() =>
+    screen.getByTestId('ranking-list').props.refreshControl.props.onRefresh(),
+  );
   expect(screen.getByTestId('ranking-empty-state')).toBeOnTheScreen();
 });

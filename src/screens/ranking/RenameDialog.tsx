@@ -13,15 +13,31 @@ interface RenameDialogProps {
   onClose: () => void;
 }
 
-export function RenameDialog({ ranking, playerName, onClose }: RenameDialogProps): ReactElement {
+export function RenameDialog({
+  ranking,
+  playerName,
+  onClose,
+}: RenameDialogProps): ReactElement {
   const form = useNameForm(playerName, async name => {
     await ranking.renamePlayer(name);
     onClose();
   });
   return (
-    <Dialog title={rankingStrings.rename} onDismiss={onClose} testID="ranking-rename-dialog">
-      <NameFields form={form} submitLabel={rankingStrings.saveName} testID="ranking-save-button" />
-      <Button variant="secondary" label={commonStrings.cancel} onPress={onClose} />
+    <Dialog
+      title={rankingStrings.rename}
+      onDismiss={onClose}
+      testID="ranking-rename-dialog"
+    >
+      <NameFields
+        form={form}
+        submitLabel={rankingStrings.saveName}
+        testID="ranking-save-button"
+      />
+      <Button
+        variant="secondary"
+        label={commonStrings.cancel}
+        onPress={onClose}
+      />
     </Dialog>
   );
 }

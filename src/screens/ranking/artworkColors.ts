@@ -1,5 +1,9 @@
 /** Colours of the podium and avatar illustrations. They are the same in both themes. */
-export const MEDAL_COLORS = { 1: '#FFC531', 2: '#D3DCEA', 3: '#E8935A' } as const;
+export const MEDAL_COLORS = {
+  1: '#FFC531',
+  2: '#D3DCEA',
+  3: '#E8935A',
+} as const;
 
 export const BACKDROP_IMAGE = [
   'radial-gradient(circle at 50% 42%, rgba(255, 197, 49, 0.3), rgba(255, 197, 49, 0) 48%)',

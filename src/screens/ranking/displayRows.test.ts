@@ -1,6 +1,10 @@
 import { formatNextGoal, formatPeriod } from './displayRows';
 
-const ROWS = [90, 50, 50, 20].map((score, index) => ({ rank: index + 1, name: 'Ada', score }));
+const ROWS = [90, 50, 50, 20].map((score, index) => ({
+  rank: index + 1,
+  name: 'Ada',
+  score,
+}));
 const WEEKLY = { id: 'weekly', week: '2027-03-08', rows: ROWS };
 
 it.each([

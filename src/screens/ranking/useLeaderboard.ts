@@ -3,7 +3,10 @@ import { useStore } from 'zustand';
 import { useIsScreenActive } from '../../hooks/useIsScreenActive';
 import { useServices } from '../../hooks/useRuntime';
 import { useToday } from '../../hooks/useToday';
-import type { CachedLeaderboard, LeaderboardId } from '../../stores/ranking/rankingRecords';
+import type {
+  CachedLeaderboard,
+  LeaderboardId,
+} from '../../stores/ranking/rankingRecords';
 import type { RankingStore } from '../../stores/ranking/rankingStore';
 
 export interface LeaderboardState {
@@ -17,12 +20,20 @@ export interface LeaderboardState {
 }
 
 /** Returns the cached leaderboard, and refreshes it on focus, on a new day and on a network change. */
-export function useLeaderboard(ranking: RankingStore, id: LeaderboardId): LeaderboardState {
+export function useLeaderboard(
+  ranking: RankingStore,
+  id: LeaderboardId,
+): LeaderboardState {
   const { connectivity } = useServices();
   const isScreenActive = useIsScreenActive();
   const today = useToday();
-  const leaderboard = useStore(ranking.cache.store, ({ items }) => items.get(id));
-  const isLoading = useStore(ranking.requestStatus, ({ isLoadingById }) => isLoadingById[id] ?? true);
+  const leaderboard = useStore(ranking.cache.store, ({ items }) =>
+    items.get(id),
+  );
+  const isLoading = useStore(
+    ranking.requestStatus,
+    ({ isLoadingById }) => isLoadingById[id] ?? true,
+  );
   const isOffline = useStore(ranking.requestStatus, status => status.isOffline);
   const [isRefreshing, setIsRefreshing] = useState(false);
 
@@ -40,5 +51,11 @@ export function useLeaderboard(ranking: RankingStore, id: LeaderboardId): Leader
     setIsRefreshing(false);
   }
 
-  return { leaderboard, isLoading, isOffline, isRefreshing, refreshLeaderboard };
+  return {
+    leaderboard,
+    isLoading,
+    isOffline,
+    isRefreshing,
+    refreshLeaderboard,
+  };
 }

@@ -1,5 +1,8 @@
 import { useState } from 'react';
-import { findNameViolation, normalizedNameSchema } from '../../domain/playerName';
+import {
+  findNameViolation,
+  normalizedNameSchema,
+} from '../../domain/playerName';
 import { isRefusal } from '../../domain/ranking';
 import { playerNameStrings } from '../../localization/playerName';
 

@@ -9,7 +9,10 @@ import {
 } from '../../domain/ranking';
 import { type Collection, createCollection } from '../persistence/collection';
 import type { Database } from '../persistence/database';
-import { createStoredValue, type StoredValue } from '../persistence/storedValue';
+import {
+  createStoredValue,
+  type StoredValue,
+} from '../persistence/storedValue';
 
 export const LEADERBOARD_IDS = ['weekly', 'grid2', 'grid3'] as const;
 export type LeaderboardId = (typeof LEADERBOARD_IDS)[number];
@@ -51,14 +54,32 @@ export function createRankingRecords(database: Database): RankingRecords {
     player: createNullableValue('ranking/player', playerSchema),
     expiredName: createNullableValue('ranking/expiredName', z.string()),
     pendingDelete: createNullableValue(PENDING_DELETE_KEY, z.string()),
-    queue: createCollection(database, 'ranking/queue', weeklySubmissionSchema, ({ week }) => week),
-    lastQueued: createNullableValue('ranking/lastQueued', weeklySubmissionSchema),
-    cache: createCollection(database, 'ranking/cache', cachedLeaderboardSchema, ({ id }) => id),
+    queue: createCollection(
+      database,
+      'ranking/queue',
+      weeklySubmissionSchema,
+      ({ week }) => week,
+    ),
+    lastQueued: createNullableValue(
+      'ranking/lastQueued',
+      weeklySubmissionSchema,
+    ),
+    cache: createCollection(
+      database,
+      'ranking/cache',
+      cachedLeaderboardSchema,
+      ({ id }) => id,
+    ),
   };
 }
 
 /** Removes the player with everything that was queued or cached for them. */
-export function clearPlayerRecords({ player, queue, lastQueued, cache }: RankingRecords): void {
+export function clearPlayerRecords({
+  player,
+  queue,
+  lastQueued,
+  cache,
+}: RankingRecords): void {
   player.reset();
   lastQueued.reset();
   queue.list().forEach(({ week }) => queue.remove(week));

@@ -1,6 +1,10 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { DateKey } from '../../domain/calendar';
-import { getRankingWeek, isRefusal, type LeaderboardQuery } from '../../domain/ranking';
+import {
+  getRankingWeek,
+  isRefusal,
+  type LeaderboardQuery,
+} from '../../domain/ranking';
 import type { Clock } from '../../services/clock';
 import type { RankingService } from '../../services/ranking';
 import type { Database } from '../persistence/database';
@@ -59,19 +63,27 @@ export function createRankingStore({
 }: RankingDependencies): RankingStore {
   const records = createRankingRecords(database);
   const { player, expiredName, pendingDelete, cache } = records;
-  const requestStatus = createStore<RequestStatus>(() => ({ isLoadingById: {}, isOffline: false }));
+  const requestStatus = createStore<RequestStatus>(() => ({
+    isLoadingById: {},
+    isOffline: false,
+  }));
   const latestRequestNumbers = new Map<LeaderboardId, number>();
   let requestCount = 0;
 
   const getCurrentWeek = (): DateKey => getRankingWeek(today.refreshDate());
-  const isCurrentPlayer = (playerId: string): boolean => player.get()?.playerId === playerId;
+  const isCurrentPlayer = (playerId: string): boolean =>
+    player.get()?.playerId === playerId;
 
   function setLoading(id: LeaderboardId, isLoading: boolean): void {
-    requestStatus.setState(({ isLoadingById }) => ({ isLoadingById: { ...isLoadingById, [id]: isLoading } }));
+    requestStatus.setState(({ isLoadingById }) => ({
+      isLoadingById: { ...isLoadingById, [id]: isLoading },
+    }));
   }
 
   /** Runs `sendRequests` if the user has joined, and expires a player that the server does not know. */
-  async function runAsPlayer(sendRequests: (playerId: string) => Promise<void>): Promise<void> {
+  async function runAsPlayer(
+    sendRequests: (playerId: string) => Promise<void>,
+  ): Promise<void> {
     const currentPlayer = player.get();
     if (!currentPlayer) {
       return;
@@ -79,7 +91,10 @@ export function createRankingStore({
     try {
       await sendRequests(currentPlayer.playerId);
     } catch (error) {
-      if (isRefusal(error, 'unknown_player') && isCurrentPlayer(currentPlayer.playerId)) {
+      if (
+        isRefusal(error, 'unknown_player') &&
+        isCurrentPlayer(currentPlayer.playerId)
+      ) {
         expiredName.set(currentPlayer.name);
         clearPlayerRecords(records);
       }
@@ -119,7 +134,7 @@ export function createRankingStore({
       await sendPendingDelete();
       if (player.set(await service.createPlayer(name))) {
         expiredName.reset();
- requestStatus.setState(requestStatus.getInitialState());
+        requestStatus.setState(requestStatus.getInitialState());
       }
     },
 
@@ -146,16 +161,25 @@ export function createRankingStore({
 
     async refreshLeaderboard(id) {
       const requestNumber = ++requestCount;
-      const isLatestRequest = (): boolean => latestRequestNumbers.get(id) === requestNumber;
+      const isLatestRequest = (): boolean =>
+        latestRequestNumbers.get(id) === requestNumber;
       latestRequestNumbers.set(id, requestNumber);
       setLoading(id, true);
 
       const isOffline = await runAsPlayer(async playerId => {
         await sendTotals(playerId);
         const week = getCurrentWeek();
-        const leaderboard = await service.getLeaderboard(buildQuery(id, week), playerId);
+        const leaderboard = await service.getLeaderboard(
+          buildQuery(id, week),
+          playerId,
+        );
         if (isLatestRequest() && isCurrentPlayer(playerId)) {
-          cache.put({ ...leaderboard, id, week, fetchedAt: clock.getDate().toISOString() });
+          cache.put({
+            ...leaderboard,
+            id,
+            week,
+            fetchedAt: clock.getDate().toISOString(),
+          });
         }
       }).then(
         () => false,
@@ -163,9 +187,9 @@ export function createRankingStore({
       );
       if (requestNumber === requestCount) {
         requestStatus.setState({ isOffline });
-}
- if (isLatestRequest()) {
- setLoading(id, false);
+      }
+      if (isLatestRequest()) {
+        setLoading(id, false);
       }
     },
   };

@@ -8,18 +8,29 @@ import type { RankingRecords } from './rankingRecords';
 
 export type TotalsSource = Pick<UserStores, 'dailyTaps' | 'gameScores'>;
 
-function buildSubmission({ dailyTaps, gameScores }: TotalsSource, week: DateKey): WeeklySubmission {
+function buildSubmission(
+  { dailyTaps, gameScores }: TotalsSource,
+  week: DateKey,
+): WeeklySubmission {
   const scores = gameScores.list();
   return {
     week,
     taps: sumWeekTaps(dailyTaps.store.getState().items, week, MONDAY),
-    bestScores: { 2: getBestScore(scores, 2) ?? 0, 3: getBestScore(scores, 3) ?? 0 },
+    bestScores: {
+      2: getBestScore(scores, 2) ?? 0,
+      3: getBestScore(scores, 3) ?? 0,
+    },
   };
 }
 
-function isSameSubmission(left: WeeklySubmission, right: WeeklySubmission | null): boolean {
+function isSameSubmission(
+  left: WeeklySubmission,
+  right: WeeklySubmission | null,
+): boolean {
   return (
-    left.week === right?.week && left.taps === right.taps && shallow(left.bestScores, right.bestScores)
+    left.week === right?.week &&
+    left.taps === right.taps &&
+    shallow(left.bestScores, right.bestScores)
   );
 }
 
@@ -32,9 +43,15 @@ export function queueTotals(
   source: TotalsSource,
   currentWeek: DateKey,
 ): void {
-  for (const week of new Set([lastQueued.get()?.week ?? currentWeek, currentWeek])) {
+  for (const week of new Set([
+    lastQueued.get()?.week ?? currentWeek,
+    currentWeek,
+  ])) {
     const submission = buildSubmission(source, week);
-    if (!isSameSubmission(submission, lastQueued.get()) && queue.put(submission)) {
+    if (
+      !isSameSubmission(submission, lastQueued.get()) &&
+      queue.put(submission)
+    ) {
       lastQueued.set(submission);
     }
   }
@@ -54,7 +71,10 @@ export async function sendQueue(
       await service.submitWeekly(playerId, submission);
     } catch (error) {
       // A refused submission would be refused again, and must not block the others.
-      if (!isRefusal(error, 'submission_rejected') && !isRefusal(error, 'invalid_request')) {
+      if (
+        !isRefusal(error, 'submission_rejected') &&
+        !isRefusal(error, 'invalid_request')
+      ) {
         throw error;
       }
     }
