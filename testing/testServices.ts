@@ -1,4 +1,5 @@
 import { createFakeAudio } from '../dev/fakes/audio';
+import { createFakeFiles } from '../dev/fakes/files';
 import { createFakeHaptics } from '../dev/fakes/haptics';
 import { createFakePhotos } from '../dev/fakes/photos';
 import { createMemoryStorage } from '../dev/fakes/storage';
@@ -22,6 +23,7 @@ export function createTestServices(seed: Seed = {}) {
   const services = {
     ...environment.standIns,
     audio: createFakeAudio(),
+    files: createFakeFiles(),
     haptics: createFakeHaptics(),
     photos: createFakePhotos(environment),
     random: createSeededRandom(1),

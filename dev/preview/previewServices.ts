@@ -3,6 +3,7 @@ import type { Services } from '../../src/services/services';
 import { createFakeHaptics } from '../fakes/haptics';
 import { createFakePhotos } from '../fakes/photos';
 import type { DevEnvironment } from '../standIns';
+import { createBrowserFiles } from './browserFiles';
 import { createPreviewAudio } from './previewAudio';
 import { pickPreviewPhoto } from './previewPhotoPicker';
 
@@ -11,6 +12,7 @@ export function createPreviewServices(environment: DevEnvironment): Services {
   return {
     ...environment.standIns,
     audio: createPreviewAudio(environment.standIns.clock),
+    files: createBrowserFiles(),
     haptics: createFakeHaptics(),
     photos: createFakePhotos(environment, pickPreviewPhoto),
     random: Math.random,

@@ -1,4 +1,4 @@
-import type { Design } from './design';
+import type { Design, UnlockThreshold } from './design';
 
 export function getRemainingTaps(design: Design, lifetimeTaps: number): number {
   return Math.max(0, design.unlockTaps - lifetimeTaps);
@@ -6,4 +6,8 @@ export function getRemainingTaps(design: Design, lifetimeTaps: number): number {
 
 export function isUnlocked(design: Design, lifetimeTaps: number): boolean {
   return getRemainingTaps(design, lifetimeTaps) === 0;
+}
+
+export function countDesignsAtThreshold(catalog: readonly Design[], threshold: UnlockThreshold): number {
+  return catalog.filter(design => design.unlockTaps === threshold).length;
 }

@@ -4,6 +4,7 @@ import { createAudioService } from './audio';
 import { subscribeToAudioBecomingNoisy } from './audioRoute';
 import { createStoreBilling } from './billing';
 import { deviceClock } from './clock';
+import { createDeviceFiles } from './files';
 import { createDeviceHaptics } from './haptics';
 import { createDeviceConnectivity } from './connectivity';
 import { deviceLifecycle } from './lifecycle';
@@ -22,6 +23,7 @@ export function createDeviceServices(): Services {
     }),
     billing: createStoreBilling(),
     clock: deviceClock,
+    files: createDeviceFiles(),
     haptics: createDeviceHaptics(),
     connectivity: createDeviceConnectivity(),
     lifecycle: deviceLifecycle,

@@ -1,12 +1,15 @@
 import type { Runtime } from './createRuntime';
 
-export function deleteAllData({
+/** Clears the records at once. Rejects when cached export files cannot be removed. */
+export async function deleteAllData({
   database,
   dataDeletion,
+  services,
   tapCounter,
-}: Runtime): void {
+}: Runtime): Promise<void> {
   dataDeletion.emit('before');
   tapCounter.discardPendingTaps();
   database.clear();
   dataDeletion.emit('after');
+  await services.files.deleteCachedFiles();
 }

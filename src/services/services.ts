@@ -3,6 +3,7 @@ import type { AdsProvider } from './ads';
 import type { AudioService } from './audio';
 import type { BillingService } from './billing';
 import type { Clock } from './clock';
+import type { FileService } from './files';
 import type { Haptics } from './haptics';
 import type { Connectivity } from './connectivity';
 import type { Lifecycle } from './lifecycle';
@@ -17,6 +18,7 @@ export interface Services {
   audio: AudioService;
   billing: BillingService;
   clock: Clock;
+  files: FileService;
   haptics: Haptics;
   connectivity: Connectivity;
   lifecycle: Lifecycle;

@@ -1,0 +1,35 @@
+import { format } from 'date-fns/format';
+import { type DateKey, parseDateKey } from '../domain/calendar';
+import type { GameGrid } from '../domain/records';
+import { formatCount, formatQuantity } from './format';
+
+export const recordsStrings = {
+  today: 'Today',
+  week: 'This week',
+  month: 'This month',
+  chartRange: 'Chart range',
+  chartEmpty: 'No taps in these days. Open a keyboard and they show up here.',
+  weeklyGoal: 'Weekly goal',
+  listened: 'Listened',
+  streak: 'Streak',
+  noScore: 'Not yet',
+  lifetime: 'All-time taps',
+  allUnlocked: 'Every design is unlocked.',
+  formatTaps: (taps: number): string => formatQuantity(taps, 'tap'),
+  formatDays: (dayCount: number): string => formatQuantity(dayCount, 'day'),
+  formatMinutes: (minutes: number): string => `${formatCount(minutes)} min`,
+  formatBest: (grid: GameGrid): string => `Best ${grid}×${grid}`,
+  formatAverage: (taps: number): string =>
+    `${formatCount(taps)} a day on average`,
+  formatLongDate: (date: DateKey): string =>
+    format(parseDateKey(date), 'EEEE d MMMM'),
+  formatShortDate: (date: DateKey): string =>
+    format(parseDateKey(date), 'd MMM'),
+  formatWeekday: (date: DateKey): string => format(parseDateKey(date), 'EEE'),
+  formatGoalStatus: (weekTaps: number, goal: number): string =>
+    weekTaps >= goal
+      ? `You reached your ${formatCount(goal)} · a new goal on Monday`
+      : `${formatQuantity(goal - weekTaps, 'tap')} to go of ${formatCount(goal)} · a new goal on Monday`,
+  formatNextUnlock: (remainingTaps: number, designCount: number): string =>
+    `${formatCount(remainingTaps)} more to unlock ${formatQuantity(designCount, 'design')}`,
+};
