@@ -1,3 +1,4 @@
+import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing } from '../styles/tokens';
 
@@ -15,4 +16,10 @@ export function useScreenPadding(): ScreenPadding {
     paddingRight: insets.right + spacing.lg,
     paddingBottom: insets.bottom + spacing.lg,
   };
+}
+
+/** The window's width inside the screen padding. */
+export function useContentWidth(): number {
+  const { paddingLeft, paddingRight } = useScreenPadding();
+  return useWindowDimensions().width - paddingLeft - paddingRight;
 }

@@ -16,3 +16,6 @@ export const SECTION_ICONS = {
 } satisfies Record<string, { icon: IconName; accent: Accent }>;
 
 export type Section = keyof typeof SECTION_ICONS;
+
+/** Cap colour of the key that starts Refresh. */
+export const REFRESH_KEY_COLOR = '#4FD6A3';

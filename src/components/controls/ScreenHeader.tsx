@@ -1,11 +1,9 @@
-import { type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useScreenPadding } from '../../hooks/useScreenPadding';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { spacing } from '../../styles/tokens';
 import { AppText } from './AppText';
 import { BackButton } from './BackButton';
-import { ScreenStatusBar } from './ScreenStatusBar';
+import { HeaderBar } from './HeaderBar';
 
 interface ScreenHeaderProps {
   title: string;
@@ -15,17 +13,14 @@ interface ScreenHeaderProps {
   children?: ReactNode;
 }
 
-/** Back button, title and actions, below the status bar. */
+/** Back button, title and actions. */
 export function ScreenHeader({
   title,
   isOverScene,
   children,
 }: ScreenHeaderProps): ReactElement {
-  const { paddingLeft, paddingRight } = useScreenPadding();
-  const paddingTop = useSafeAreaInsets().top + spacing.md;
   return (
-    <View style={[styles.header, { paddingTop, paddingLeft, paddingRight }]}>
-      <ScreenStatusBar />
+    <HeaderBar>
       <BackButton isOverScene={isOverScene} />
       <AppText
         variant="title"
@@ -36,16 +31,10 @@ export function ScreenHeader({
         {title}
       </AppText>
       {children}
-    </View>
+    </HeaderBar>
   );
 }
 
 const styles = StyleSheet.create({
-  header: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-    paddingBottom: spacing.md,
-  },
   title: { flex: 1, marginLeft: spacing.xs },
 });
