@@ -1,0 +1,85 @@
+import { colord } from 'colord';
+import { type ReactElement, useState } from 'react';
+import { type GestureResponderEvent, View } from 'react-native';
+import type { DateKey } from '../../domain/calendar';
+import type { DailyTaps } from '../../domain/records';
+import { useWindowLayout } from '../../hooks/useWindowLayout';
+import { recordsStrings } from '../../localization/records';
+import { createThemedStyles } from '../../styles/theme';
+import { radii } from '../../styles/tokens';
+
+const PHONE_CHART_HEIGHT = 140;
+const TABLET_CHART_HEIGHT = 280;
+/** Keeps a day without taps visible. */
+const MIN_BAR_HEIGHT = 4;
+
+interface BarChartProps {
+  days: DailyTaps[];
+  selectedDate: DateKey;
+  onSelect: (date: DateKey) => void;
+}
+
+/** Thirty bars are too narrow to be targets, so the whole chart takes the touch and a drag moves the selection. */
+export function BarChart({
+  days,
+  selectedDate,
+  onSelect,
+}: BarChartProps): ReactElement {
+  const styles = useStyles();
+  const height = useWindowLayout().isTablet
+    ? TABLET_CHART_HEIGHT
+    : PHONE_CHART_HEIGHT;
+  const [width, setWidth] = useState(1);
+  const maxTaps = Math.max(1, ...days.map(day => day.taps));
+
+  function selectTouchedDay({ nativeEvent }: GestureResponderEvent): void {
+    const day = days[Math.floor((nativeEvent.locationX / width) * days.length)];
+    if (day) {
+      onSelect(day.date);
+    }
+  }
+
+  return (
+    <View
+      onLayout={event => setWidth(event.nativeEvent.layout.width)}
+      onStartShouldSetResponder={() => true}
+      onResponderGrant={selectTouchedDay}
+      onResponderMove={selectTouchedDay}
+      testID="records-chart"
+      style={[styles.chart, { height }]}
+    >
+      {days.map(({ date, taps }) => (
+        <View
+          key={date}
+          accessible
+          role="img"
+          aria-label={`${recordsStrings.formatLongDate(date)}: ${recordsStrings.formatTaps(taps)}`}
+          testID={`records-bar-${date}`}
+          style={styles.column}
+        >
+          <View
+            style={[
+              styles.bar,
+              date === selectedDate && styles.selectedBar,
+              { height: Math.max(MIN_BAR_HEIGHT, (height * taps) / maxTaps) },
+            ]}
+          />
+        </View>
+      ))}
+      <View style={styles.touchTarget} collapsable={false} />
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  chart: { flexDirection: 'row' },
+  column: { flex: 1, alignItems: 'center', justifyContent: 'flex-end' },
+  bar: {
+    width: '72%',
+    borderRadius: radii.sm,
+    backgroundColor: colord(colors.primary).alpha(0.32).toRgbString(),
+  },
+  selectedBar: { backgroundColor: colors.primary },
+  // `locationX` is relative to the touched view; this cover makes that view span the chart.
+  touchTarget: { position: 'absolute', inset: 0 },
+}));

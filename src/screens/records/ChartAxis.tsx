@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/controls/AppText';
+import type { DateKey } from '../../domain/calendar';
+import { recordsStrings } from '../../localization/records';
+
+const MAX_WEEKDAY_LABEL_COUNT = 7;
+
+interface ChartAxisProps {
+  dates: DateKey[];
+}
+
+/** Labels every weekday of a week, or the first and last dates of a longer range. */
+export function ChartAxis({ dates }: ChartAxisProps): ReactElement {
+  const isWeek = dates.length <= MAX_WEEKDAY_LABEL_COUNT;
+  const labels = isWeek
+    ? dates.map(recordsStrings.formatWeekday)
+    : [...dates.slice(0, 1), ...dates.slice(-1)].map(
+        recordsStrings.formatShortDate,
+      );
+  return (
+    <View aria-hidden style={styles.axis}>
+      {labels.map(label => (
+        <AppText
+          key={label}
+          variant="caption"
+          color="secondaryText"
+          numberOfLines={1}
+          isCentered
+          style={isWeek && styles.weekday}
+        >
+          {label}
+        </AppText>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  axis: { flexDirection: 'row', justifyContent: 'space-between' },
+  weekday: { flex: 1 },
+});
