@@ -1,6 +1,44 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { ActionRow } from '../../components/controls/ActionRow';
+import { AppText } from '../../components/controls/AppText';
+import { Divider } from '../../components/controls/Divider';
 import { ScrollScreen } from '../../components/controls/ScrollScreen';
+import { sectionTitles } from '../../localization/common';
+import { settingsStrings } from '../../localization/settings';
+import { AppearanceSection } from './AppearanceSection';
+import { DeleteAllRow } from './DeleteAllRow';
+import { ExportRow } from './ExportRow';
+import { ImportRow } from './ImportRow';
+import { SettingsSection } from './SettingsSection';
+import { SoundSection } from './SoundSection';
 
 export function SettingsScreen(): ReactElement {
-  return <ScrollScreen title="Settings" testID="settings-screen" />;
+  const navigation = useNavigation();
+  return (
+    <ScrollScreen title={sectionTitles.settings} testID="settings-screen">
+      <AppearanceSection />
+      <SoundSection />
+      <SettingsSection title={settingsStrings.data}>
+        <ExportRow />
+        <Divider />
+        <ImportRow />
+        <Divider />
+        <DeleteAllRow />
+      </SettingsSection>
+      <SettingsSection title={settingsStrings.about}>
+        <ActionRow
+          icon="music-box-multiple-outline"
+          accent="pink"
+          title={settingsStrings.credits}
+          description={settingsStrings.creditsDescription}
+          onPress={() => navigation.navigate('Credits')}
+          testID="settings-credits-row"
+        />
+      </SettingsSection>
+      <AppText variant="caption" color="secondaryText" isCentered>
+        {settingsStrings.privacyNote}
+      </AppText>
+    </ScrollScreen>
+  );
 }
