@@ -1,4 +1,5 @@
 import path from 'node:path';
+import { fontFamilies } from '../../src/styles/typography';
 import { appManifest } from './testing/androidManifest';
 import {
   fileExists,
@@ -115,14 +116,12 @@ test('a release does not allow cleartext traffic', () => {
   expect(application.usesCleartextTraffic).toBeUndefined();
 });
 
-test('every widget font that Gradle copies exists', () => {
-  const fontPaths = findCaptures([APP_GRADLE], /"(\d00[A-Z]\w+)"/g).map(
-    weight =>
-      `node_modules/@expo-google-fonts/plus-jakarta-sans/${weight}/PlusJakartaSans_${weight}.ttf`,
+test("Gradle copies each of the app's font families for the widgets", () => {
+  const copiedFamilies = findCaptures([APP_GRADLE], /"(\d00[A-Z]\w+)"/g).map(
+    weight => `PlusJakartaSans_${weight}`,
   );
 
-  expect(fontPaths).not.toEqual([]);
-  expect(fontPaths.filter(fontPath => !fileExists(fontPath))).toEqual([]);
+  expect(copiedFamilies).toEqual(Object.values(fontFamilies).sort());
 });
 
 test("the Maven repository of Notifee's core exists", () => {
