@@ -1,4 +1,6 @@
 import { registerRootComponent } from 'expo';
 import { PhoneDevApp } from './dev/PhoneDevApp';
+import { registerBackgroundTasks } from './src/native/backgroundTasks';
 
+registerBackgroundTasks();
 registerRootComponent(PhoneDevApp);

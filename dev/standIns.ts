@@ -7,6 +7,7 @@ import { createFakeBilling } from './fakes/billing';
 import { type AdjustableClock, createAdjustableClock } from './fakes/clock';
 import { createSwitchableConnectivity } from './fakes/connectivity';
 import { createSwitchableLifecycle } from './fakes/lifecycle';
+import { createFakePush, type FakePush } from './fakes/push';
 import { createSwitchableStorage } from './fakes/storage';
 import {
   createSwitchableRanking,
@@ -21,6 +22,7 @@ export interface StandIns {
   clock: AdjustableClock;
   connectivity: Services['connectivity'];
   lifecycle: Services['lifecycle'];
+  push: FakePush;
   ranking: Services['ranking'];
   storage: Services['storage'];
 }
@@ -52,6 +54,7 @@ export function createDevEnvironment(
       get ranking() {
         return selectRanking(fakeRanking, switches, devStorage);
       },
+      push: createFakePush(),
       storage: createSwitchableStorage(appStorage, switches),
     },
   };

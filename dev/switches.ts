@@ -15,6 +15,7 @@ export const SWITCH_OPTIONS = {
   billingStore: ['reachable', 'unreachable', 'stalled'],
   billingResult: ['active', 'pending', 'cancelled', 'failed'],
   entitlement: ['none', 'active', 'restorable'],
+  notifications: ['persistent', 'transient', 'denied', 'failing'],
 } as const;
 
 export type SwitchName = keyof typeof SWITCH_OPTIONS;

@@ -1,8 +1,10 @@
 import { createFakeAudio } from '../dev/fakes/audio';
 import { createFakeFiles } from '../dev/fakes/files';
 import { createFakeHaptics } from '../dev/fakes/haptics';
+import { createFakeNotifications } from '../dev/fakes/notifications';
 import { createFakePhotos } from '../dev/fakes/photos';
 import { createMemoryStorage } from '../dev/fakes/storage';
+import { createFakeWidgets } from '../dev/fakes/widgets';
 import { type Seed, writeSeed } from '../dev/seeds';
 import { createDevEnvironment } from '../dev/standIns';
 import { MONDAY } from '../src/domain/calendar';
@@ -25,9 +27,11 @@ export function createTestServices(seed: Seed = {}) {
     audio: createFakeAudio(),
     files: createFakeFiles(),
     haptics: createFakeHaptics(),
+    notifications: createFakeNotifications(environment.switches),
     photos: createFakePhotos(environment),
     random: createSeededRandom(1),
     region: { getFirstWeekday: () => MONDAY },
+    widgets: createFakeWidgets(),
   } satisfies Services;
   return { services, switches: environment.switches };
 }

@@ -6,7 +6,7 @@ const PLACEHOLDER_AD: BannerAd = {
   title: 'Placeholder banner',
   message: 'Shown in development builds only',
   artwork: null,
-  path: null,
+  destination: null,
 };
 
 export interface FakeAds extends AdsProvider {

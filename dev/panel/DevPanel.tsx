@@ -70,6 +70,11 @@ export function DevPanel({
         label="Reset the date"
         onPress={() => standIns.clock.setDate(new Date())}
       />
+      <Button
+        variant="secondary"
+        label="Send a push message"
+        onPress={() => standIns.push.emitMessage({ body: 'Test push message' })}
+      />
       <Button label="Close" onPress={onClose} testID="dev-close-button" />
     </Dialog>
   );

@@ -1,7 +1,9 @@
 import { deviceRegion } from '../../src/native/region';
 import type { Services } from '../../src/services/services';
 import { createFakeHaptics } from '../fakes/haptics';
+import { createFakeNotifications } from '../fakes/notifications';
 import { createFakePhotos } from '../fakes/photos';
+import { createFakeWidgets } from '../fakes/widgets';
 import type { DevEnvironment } from '../standIns';
 import { createBrowserFiles } from './browserFiles';
 import { createPreviewAudio } from './previewAudio';
@@ -14,8 +16,10 @@ export function createPreviewServices(environment: DevEnvironment): Services {
     audio: createPreviewAudio(environment.standIns.clock),
     files: createBrowserFiles(),
     haptics: createFakeHaptics(),
+    notifications: createFakeNotifications(environment.switches),
     photos: createFakePhotos(environment, pickPreviewPhoto),
     random: Math.random,
     region: deviceRegion,
+    widgets: createFakeWidgets(),
   };
 }

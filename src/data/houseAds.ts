@@ -1,9 +1,17 @@
+/** A route of the app's navigator. */
+export type AdDestination =
+  | { name: 'Board'; params: { designId: string } }
+  | {
+      name: 'Session' | 'Play' | 'Lab' | 'Studio' | 'Game' | 'Settings';
+      params?: undefined;
+    };
+
 export interface HouseAd {
   title: string;
   message: string;
   /** The catalog design that illustrates the ad. */
   designId: string;
-  path: string;
+  destination: AdDestination;
 }
 
 /** In rotation order. Each ad opens a mode, or a design that is unlocked from the start. */
@@ -12,48 +20,48 @@ export const HOUSE_ADS: readonly HouseAd[] = [
     title: 'Night Drive',
     message: 'Clear caps, rainbow light',
     designId: 'night_drive',
-    path: '/board/night_drive',
+    destination: { name: 'Board', params: { designId: 'night_drive' } },
   },
   {
     title: 'Unwind to typing',
     message: 'Five calm minutes of keys',
     designId: 'matcha_latte',
-    path: '/session',
+    destination: { name: 'Session' },
   },
   {
     title: 'Peach Jelly',
     message: 'Four soft, squishy keys',
     designId: 'peach_jelly',
-    path: '/board/peach_jelly',
+    destination: { name: 'Board', params: { designId: 'peach_jelly' } },
   },
   {
     title: 'Keys with a beat',
     message: 'Tap along to 73 grooves',
     designId: 'midnight_oil',
-    path: '/play',
+    destination: { name: 'Play' },
   },
   {
     title: 'Guess the switch',
     message: 'Test your ears in the Lab',
     designId: 'terminal_84',
-    path: '/lab',
+    destination: { name: 'Lab' },
   },
   {
     title: 'Make it yours',
     message: 'Design a board in Studio',
     designId: 'lavender_haze',
-    path: '/studio',
+    destination: { name: 'Studio' },
   },
   {
     title: 'Quick fingers?',
     message: 'Chase lit keys for 30 s',
     designId: 'brass_works',
-    path: '/game',
+    destination: { name: 'Game' },
   },
   {
     title: 'Escape the ads',
     message: 'Subscribe in Settings',
     designId: 'big_escape',
-    path: '/settings',
+    destination: { name: 'Settings' },
   },
 ];

@@ -1,6 +1,7 @@
 import type { DateKey } from './calendar';
 import type { Design } from './design';
 import { createSeededRandom, shuffleItems } from './random';
+import { isUnlocked } from './unlocking';
 
 const DAILY_PICK_COUNT = 6;
 
@@ -14,4 +15,19 @@ export function getDailyPicks(
     left.id < right.id ? -1 : 1,
   );
   return shuffleItems(random, sortedCatalog).slice(0, DAILY_PICK_COUNT);
+}
+
+/** The first unlocked pick of `date`, or the first unlocked design of `catalog` when every pick is locked. */
+export function getFirstUnlockedPick(
+  catalog: readonly Design[],
+  date: DateKey,
+  lifetimeTaps: number,
+): Design {
+  const design = [...getDailyPicks(catalog, date), ...catalog].find(candidate =>
+    isUnlocked(candidate, lifetimeTaps),
+  );
+  if (!design) {
+    throw new Error('catalog has no design with unlockTaps 0');
+  }
+  return design;
 }

@@ -8,10 +8,12 @@ import { createDeviceFiles } from './files';
 import { createDeviceHaptics } from './haptics';
 import { createDeviceConnectivity } from './connectivity';
 import { deviceLifecycle } from './lifecycle';
+import { createDeviceNotifications } from './notifications';
 import { devicePhotos } from './photos';
 import { createReleaseRanking } from './ranking';
 import { deviceRegion } from './region';
 import { createDeviceStorage } from './storage';
+import { createDeviceWidgets } from './widgets';
 
 /** Call on mount, never at import: widget and notification tasks load the entry without an activity. */
 export function createDeviceServices(): Services {
@@ -27,10 +29,12 @@ export function createDeviceServices(): Services {
     haptics: createDeviceHaptics(),
     connectivity: createDeviceConnectivity(),
     lifecycle: deviceLifecycle,
+    notifications: createDeviceNotifications(),
     photos: devicePhotos,
     random: Math.random,
     ranking: createReleaseRanking(process.env.EXPO_PUBLIC_RANKING_URL),
     region: deviceRegion,
     storage: createDeviceStorage(),
+    widgets: createDeviceWidgets(),
   };
 }

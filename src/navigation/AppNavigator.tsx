@@ -3,9 +3,10 @@ import {
   DefaultTheme,
   NavigationContainer,
   type Theme,
+  useNavigationContainerRef,
 } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
-import { type ReactElement, useContext } from 'react';
+import { type ReactElement, useContext, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useReducedMotion } from '../hooks/useReducedMotion';
 import { useRuntime } from '../hooks/useRuntime';
@@ -26,6 +27,7 @@ import { COLORS, type ColorScheme } from '../styles/colors';
 import { ColorSchemeContext } from '../styles/theme';
 import { linking } from './linking';
 import type { RouteParams } from './routes';
+import { useNotificationPress } from './useNotificationPress';
 
 const Stack = createStackNavigator<RouteParams>();
 
@@ -44,8 +46,13 @@ export function AppNavigator(): ReactElement {
   const { tapCounter } = useRuntime();
   const scheme = useContext(ColorSchemeContext);
   const isMotionReduced = useReducedMotion();
+  const navigationRef = useNavigationContainerRef<RouteParams>();
+  const [isReady, setIsReady] = useState(false);
+  useNotificationPress(navigationRef, isReady);
   return (
     <NavigationContainer
+      ref={navigationRef}
+      onReady={() => setIsReady(true)}
       linking={linking}
       theme={NAVIGATION_THEMES[scheme]}
       onStateChange={tapCounter.flushTaps}

@@ -13,6 +13,10 @@ import {
 } from '../stores/missingPhotos';
 import { type Database, openDatabase } from '../stores/persistence/database';
 import {
+  createRefreshNotificationStore,
+  type RefreshNotificationStore,
+} from '../stores/refreshNotificationStore';
+import {
   createSubscriptionStore,
   type SubscriptionStore,
 } from '../stores/subscriptionStore';
@@ -33,6 +37,7 @@ export interface Runtime extends UserStores {
   database: Database;
   library: DesignLibrary;
   missingPhotos: MissingPhotos;
+  refreshNotification: RefreshNotificationStore;
   subscription: SubscriptionStore;
   /** Null in a build without a server address. */
   ranking: RankingStore | null;
@@ -65,6 +70,10 @@ export function createRuntime(services: Services): Runtime {
     database,
     library: createDesignLibrary(userStores, tapCounter, services),
     missingPhotos: createMissingPhotos(),
+    refreshNotification: createRefreshNotificationStore(
+      database,
+      services.notifications,
+    ),
     subscription: createSubscriptionStore(database, services.billing),
     ranking:
       services.ranking &&

@@ -1,3 +1,4 @@
+import type { AdDestination } from '../data/houseAds';
 import type { Design } from '../domain/design';
 
 export interface BannerAd {
@@ -5,8 +6,8 @@ export interface BannerAd {
   message: string;
   /** Drawn over its scene. Null draws the text on a plain surface. */
   artwork: Design | null;
-  /** The in-app link path that a press opens, such as `/lab`. Null makes the banner inert. */
-  path: string | null;
+  /** The screen that a press opens. Null makes the banner inert. */
+  destination: AdDestination | null;
 }
 
 export interface AdsProvider {

@@ -7,10 +7,13 @@ import type { FileService } from './files';
 import type { Haptics } from './haptics';
 import type { Connectivity } from './connectivity';
 import type { Lifecycle } from './lifecycle';
+import type { NotificationService } from './notifications';
 import type { PhotoService } from './photos';
+import type { PushService } from './push';
 import type { RankingService } from './ranking';
 import type { Region } from './region';
 import type { KeyValueStorage } from './storage';
+import type { WidgetService } from './widgets';
 
 /** Everything outside the app's own logic. Each entry point passes one set to `App`. */
 export interface Services {
@@ -22,10 +25,14 @@ export interface Services {
   haptics: Haptics;
   connectivity: Connectivity;
   lifecycle: Lifecycle;
+  notifications: NotificationService;
   photos: PhotoService;
+  /** Absent in a release, which has no push vendor. */
+  push?: PushService;
   random: RandomSource;
   /** Null in a build without a server address. */
   ranking: RankingService | null;
   region: Region;
   storage: KeyValueStorage;
+  widgets: WidgetService;
 }

@@ -1,5 +1,5 @@
 import { CATALOG, findCatalogDesign } from '../data/catalog';
-import { getDailyPicks } from '../domain/dailyPicks';
+import { getFirstUnlockedPick } from '../domain/dailyPicks';
 import { toDateKey } from '../domain/calendar';
 import type { Design } from '../domain/design';
 import { createLocalId } from '../domain/random';
@@ -60,12 +60,11 @@ export function createDesignLibrary(
     findDesigns(listRecentRecords()).slice(0, MAX_RECENT_COUNT);
 
   function getFeaturedPick(): Design {
-    const picks = getDailyPicks(CATALOG, toDateKey(clock.getDate()));
-    const design = [...picks, ...CATALOG].find(isDesignUnlocked);
-    if (!design) {
-      throw new Error('CATALOG has no design with unlockTaps 0');
-    }
-    return design;
+    return getFirstUnlockedPick(
+      CATALOG,
+      toDateKey(clock.getDate()),
+      tapCounter.liveStore.getState().lifetimeTaps,
+    );
   }
 
   function createCopy(design: Design): Design {

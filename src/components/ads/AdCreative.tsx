@@ -1,4 +1,4 @@
-import { useLinkTo } from '@react-navigation/native';
+import { CommonActions, useNavigation } from '@react-navigation/native';
 import { type ReactElement, useContext } from 'react';
 import { View } from 'react-native';
 import { getScene } from '../../data/scenes';
@@ -54,9 +54,9 @@ function AdContent({ ad }: AdCreativeProps): ReactElement {
 }
 
 export function AdCreative({ ad }: AdCreativeProps): ReactElement {
-  const openPath = useLinkTo();
+  const navigation = useNavigation();
   const appScheme = useContext(ColorSchemeContext);
-  const { title, message, artwork, path } = ad;
+  const { title, message, artwork, destination } = ad;
   const content = (
     <ColorSchemeContext
       value={artwork ? getScene(artwork.sceneId).tone : appScheme}
@@ -64,14 +64,18 @@ export function AdCreative({ ad }: AdCreativeProps): ReactElement {
       <AdContent ad={ad} />
     </ColorSchemeContext>
   );
-  if (path === null) {
+  if (destination === null) {
     return content;
   }
   return (
     <Touchable
       role="link"
       label={adStrings.formatLabel(title, message)}
-      onPress={() => openPath(path)}
+      onPress={() =>
+        navigation.dispatch(
+          CommonActions.navigate(destination.name, destination.params),
+        )
+      }
       testID="ad-banner-link"
     >
       {content}

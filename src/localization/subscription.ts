@@ -1,0 +1,41 @@
+import { formatQuantity } from './format';
+
+export const subscriptionStrings = {
+  title: 'Remove ads',
+  description: 'No banners anywhere. Every design and sound stays free.',
+  activeTitle: 'Ads removed',
+  activeDescription: 'Your subscription is active. Thank you!',
+  loadingOffer: 'Checking the price',
+  offerError:
+    'Couldn’t reach the store, so ads stay for now. Check your connection and try again.',
+  restore: 'Restore purchase',
+  manage: 'Manage subscription',
+  terms:
+    'Renews automatically until you cancel it in your store account, at least a day before it renews.',
+  linkError:
+    'Couldn’t open the store. Open your subscriptions from the store app.',
+  formatSubscribe: (
+    displayPrice: string,
+    periodCount: number,
+    periodUnit: string,
+  ): string =>
+    periodCount === 1
+      ? `Subscribe for ${displayPrice} a ${periodUnit}`
+      : `Subscribe for ${displayPrice} every ${formatQuantity(periodCount, periodUnit)}`,
+  purchaseResults: {
+    active: 'You’re subscribed. Enjoy the quiet.',
+    pending:
+      'Your purchase is waiting for approval. Ads go as soon as the store confirms it.',
+    cancelled: 'Purchase cancelled. You haven’t been charged.',
+    failed:
+      'The store couldn’t complete the purchase, so ads stay. Check your connection and payment method, then try again.',
+  },
+  restoreResults: {
+    active: 'Your subscription is restored.',
+    notFound:
+      'This store account has no active subscription. Check that you’re signed in to the one you bought it with.',
+    cancelled: 'Restore cancelled. Nothing has changed.',
+    failed:
+      'Couldn’t restore your purchase, so ads stay. Check your connection and try again.',
+  },
+};

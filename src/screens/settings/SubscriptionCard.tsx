@@ -1,0 +1,125 @@
+import { type ReactElement, useEffect } from 'react';
+import { Linking } from 'react-native';
+import { useStore } from 'zustand';
+import { AppText } from '../../components/controls/AppText';
+import { Button } from '../../components/controls/Button';
+import { Card } from '../../components/controls/Card';
+import { Notice } from '../../components/controls/Notice';
+import { RowContent } from '../../components/controls/RowContent';
+import { useRuntime } from '../../hooks/useRuntime';
+import { commonStrings } from '../../localization/common';
+import { subscriptionStrings as strings } from '../../localization/subscription';
+import type { BillingOutcome } from '../../stores/subscriptionStore';
+
+const RESULT_TONES = {
+  active: 'success',
+  pending: 'warning',
+  cancelled: 'info',
+  notFound: 'info',
+  failed: 'error',
+} as const;
+
+function getOutcomeMessage({ operation, result }: BillingOutcome): string {
+  return operation === 'purchase'
+    ? strings.purchaseResults[result]
+    : strings.restoreResults[result];
+}
+
+function OfferActions(): ReactElement {
+  const { subscription } = useRuntime();
+  const { offer, runningOperation } = useStore(subscription.store);
+
+  if (offer.status === 'error') {
+    return (
+      <>
+        <Notice
+          tone="error"
+          message={strings.offerError}
+          testID="settings-offer-notice"
+        />
+        <Button
+          label={commonStrings.retry}
+          onPress={subscription.loadOffer}
+          testID="settings-offer-retry-button"
+        />
+      </>
+    );
+  }
+  const isLoading = offer.status === 'loading';
+  return (
+    <>
+      <Button
+        label={
+          isLoading
+            ? strings.loadingOffer
+            : strings.formatSubscribe(
+                offer.displayPrice,
+                offer.period.count,
+                offer.period.unit,
+              )
+        }
+        isBusy={isLoading || runningOperation === 'purchase'}
+        isDisabled={runningOperation !== null}
+        onPress={() => subscription.runOperation('purchase')}
+        testID="settings-subscribe-button"
+      />
+      <Button
+        variant="secondary"
+        label={strings.restore}
+        isBusy={runningOperation === 'restore'}
+        isDisabled={runningOperation !== null}
+        onPress={() => subscription.runOperation('restore')}
+        testID="settings-restore-button"
+      />
+      <AppText variant="caption" color="secondaryText" isCentered>
+        {strings.terms}
+      </AppText>
+    </>
+  );
+}
+
+export function SubscriptionCard(): ReactElement {
+  const { services, subscription, toasts } = useRuntime();
+  const { adsRemoved, outcome } = useStore(subscription.store);
+
+  useEffect(() => {
+    subscription.loadOffer();
+  }, [subscription]);
+
+  function openManagementPage(): void {
+    Linking.openURL(services.billing.getManagementUrl()).catch(() =>
+      toasts.showToast(strings.linkError, 'error'),
+    );
+  }
+
+  return (
+    <Card testID="settings-subscription-card">
+      <RowContent
+        icon={adsRemoved ? 'check-decagram' : 'advertisements-off'}
+        accent={adsRemoved ? 'green' : 'amber'}
+        title={adsRemoved ? strings.activeTitle : strings.title}
+        description={
+          adsRemoved ? strings.activeDescription : strings.description
+        }
+      />
+      {outcome && (
+        <Notice
+          tone={RESULT_TONES[outcome.result]}
+          message={getOutcomeMessage(outcome)}
+          testID="settings-subscription-notice"
+        />
+      )}
+      {adsRemoved ? (
+        <Button
+          variant="secondary"
+          icon="open-in-new"
+          label={strings.manage}
+          onPress={openManagementPage}
+          testID="settings-manage-button"
+        />
+      ) : (
+        <OfferActions />
+      )}
+    </Card>
+  );
+}
