@@ -1,0 +1,13 @@
+import { SAMPLE_DATA } from '../support/sampleData';
+import type { ScreenStates } from '../support/screenStates';
+
+export const states: ScreenStates = {
+  empty: app => app.launch('/records'),
+  full: app => app.launch('/records', { seed: SAMPLE_DATA }),
+  'thirty-days': async app => {
+    await app.launch('/records', { seed: SAMPLE_DATA });
+    await app.tapElement('records-range-30');
+    await app.tapElement('records-chart');
+    await app.getElement('records-unlock-card').scrollIntoViewIfNeeded();
+  },
+};

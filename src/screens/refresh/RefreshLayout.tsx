@@ -1,0 +1,83 @@
+import { colord } from 'colord';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ProgressRing } from '../../components/controls/ProgressRing';
+import { useScreenPadding } from '../../hooks/useScreenPadding';
+import { useWindowLayout } from '../../hooks/useWindowLayout';
+import { createThemedStyles, useColors } from '../../styles/theme';
+import { radii, spacing } from '../../styles/tokens';
+
+const MAX_RING_SIZE = 560;
+/** The largest square that clears the ring's inner edge, as a share of its diameter. */
+const KEY_SCALE = 0.66;
+
+interface RefreshLayoutProps {
+  /** The share of the ring that is drawn, from 0 to 1. */
+  progress: number;
+  ringContent: ReactNode;
+  /** Shown below the ring, or beside it in landscape. */
+  children: ReactNode;
+}
+
+export function useRingSize(): { ringSize: number; keySize: number } {
+  const { width, height, isLandscape } = useWindowLayout();
+  const availableSize = isLandscape
+    ? Math.min(height * 0.82, width * 0.48)
+    : Math.min(width * 0.86, height * 0.46);
+  const ringSize = Math.round(Math.min(MAX_RING_SIZE, availableSize));
+  return { ringSize, keySize: Math.round(ringSize * KEY_SCALE) };
+}
+
+/** The ring stays in one position through both states, so a last tap never lands on a button. */
+export function RefreshLayout({
+  progress,
+  ringContent,
+  children,
+}: RefreshLayoutProps): ReactElement {
+  const styles = useStyles();
+  const colors = useColors();
+  const { isLandscape } = useWindowLayout();
+  const { ringSize, keySize } = useRingSize();
+  const padding = {
+    ...useScreenPadding(),
+    paddingTop: useSafeAreaInsets().top + spacing.lg,
+  };
+  return (
+    <View style={[styles.layout, isLandscape && styles.row, padding]}>
+      <View style={[styles.ringArea, isLandscape && styles.ringColumn]}>
+        <ProgressRing
+          progress={progress}
+          size={ringSize}
+          strokeWidth={10}
+          color={colors.text}
+          trackColor={colord(colors.text).alpha(0.16).toRgbString()}
+        >
+          <View style={{ width: keySize, height: keySize }}>{ringContent}</View>
+        </ProgressRing>
+      </View>
+      <View style={[styles.textArea, isLandscape && styles.textColumn]}>
+        <View style={styles.plate}>{children}</View>
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  layout: { flex: 1, gap: spacing.lg },
+  row: { flexDirection: 'row' },
+  ringArea: { flex: 8, alignItems: 'center', justifyContent: 'flex-end' },
+  ringColumn: { justifyContent: 'center' },
+  textArea: { flex: 5, alignItems: 'center', paddingTop: spacing.sm },
+  textColumn: {
+    alignItems: 'flex-start',
+    justifyContent: 'center',
+    paddingTop: 0,
+  },
+  plate: {
+    maxWidth: '100%',
+    padding: spacing.lg,
+    borderRadius: radii.lg,
+    backgroundColor: colors.overlay,
+  },
+}));
