@@ -2,6 +2,8 @@ import { useFonts } from 'expo-font';
 import { type ReactElement, useState } from 'react';
 import { createDeviceStorage } from '../../src/native/storage';
 import type { Services } from '../../src/services/services';
+import { BaselineApp } from '../baseline/BaselineApp';
+import { BASELINE_PATH } from '../baseline/baselineRoute';
 import { DevApp } from '../DevApp';
 import { createDevEnvironment, type DevEnvironment } from '../standIns';
 import { applyLaunchOptions } from './automation';
@@ -29,5 +31,12 @@ function createPreviewSetup(): {
 export function PreviewApp(): ReactElement | null {
   const [setup] = useState(createPreviewSetup);
   const [isIconFontLoaded] = useFonts(ICON_FONT);
-  return isIconFontLoaded ? <DevApp {...setup} /> : null;
+  if (!isIconFontLoaded) {
+    return null;
+  }
+  return window.location.pathname === BASELINE_PATH ? (
+    <BaselineApp services={setup.services} />
+  ) : (
+    <DevApp {...setup} />
+  );
 }
