@@ -53,6 +53,7 @@ export function KeyLegend({
       color: getLegendColor(capColor, material),
       ...(transmitsLight(material) && {
         textShadowColor: 'rgba(20, 10, 40, 0.7)',
+        textShadowOffset: { width: 0, height: scale },
         textShadowRadius: 4 * scale,
       }),
     };

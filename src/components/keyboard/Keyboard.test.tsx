@@ -3,7 +3,7 @@ import { createRef, Profiler } from 'react';
 import { Text } from 'react-native';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { getAnimatedStyle } from 'react-native-reanimated';
-import { isWorkletFunction } from 'react-native-worklets';
+import { isWorkletFunction, scheduleOnRN } from 'react-native-worklets';
 import { createKeyboardDriver } from '../../../testing/keyboardDriver';
 import { renderComponent } from '../../../testing/renderComponent';
 import { createTestServices } from '../../../testing/testServices';
@@ -60,6 +60,16 @@ function getTravel(keyIndex) {
   return getAnimatedStyle(getCap(keyIndex)).transform[0].translateY;
 }
 
+/** Lists what `worklet` and its callees capture that is undefined or a plain function. */
+function listNonWorkletCaptures(worklet) {
+  return Object.values(worklet.__closure ?? []).flatMap(value => {
+    if (isWorkletFunction(value)) {
+      return listNonWorkletCaptures(value);
+    }
+    return value === undefined || typeof value === 'function' ? [value] : [];
+  });
+}
+
 describe('touch', () => {
   test('every gesture callback is a worklet', async () => {
     await renderKeyboard();
@@ -72,6 +82,16 @@ describe('touch', () => {
     expect(callbacks.filter(([, value]) => !isWorkletFunction(value))).toEqual(
       [],
     );
+  });
+
+  // A browser and Jest call any function from a worklet; a phone throws.
+  test('the worklets capture no JS-thread function but the scheduled callback', async () => {
+    await renderKeyboard();
+    const { config } = getByGestureTestId('test-keyboard-gesture');
+
+    const captures = listNonWorkletCaptures(config.onTouchesMove);
+
+    expect(captures).toEqual([scheduleOnRN, expect.any(Function)]);
   });
 
   test('reports a press on touch and a release on lift', async () => {

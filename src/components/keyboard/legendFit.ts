@@ -18,7 +18,7 @@ const ADVANCE_WIDTHS: readonly (readonly [RegExp, number])[] = [
 const FALLBACK_ADVANCE_WIDTH = 1.2;
 
 /** A word wider than this is set on two lines, since one line would be illegible. */
-const MAX_SINGLE_LINE_EM = 7.2;
+const MAX_SINGLE_LINE_EM = 8.2;
 
 function estimateWidthEm(graphemes: readonly string[]): number {
   return graphemes.reduce((total, grapheme) => {

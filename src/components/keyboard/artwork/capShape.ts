@@ -41,9 +41,9 @@ export function createCapShape(material: Material, heightMm: number): CapShape {
   const topInset = 8 + 9 * heightRatio;
   const top = {
     x: topInset,
-    y: CAP_BACK_Y + 2,
+    y: CAP_BACK_Y + 0.5,
     width: KEY_UNITS - 2 * topInset,
-    height: 82 - 21 * heightRatio,
+    height: 83.5 - 21 * heightRatio,
     radius,
   };
 

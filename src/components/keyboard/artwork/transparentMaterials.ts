@@ -37,8 +37,13 @@ function createSwitchLayers({ top }: CapShape): Layer[] {
   return [
     { path: createRectPath(housing), fill: SHADE, opacity: 0.17 },
     createStrokeLayer(createRectPath(housing), WHITE, 0.9, 0.3),
-    { path: createRectPath(stem), opacity: 0.6 },
-    createStrokeLayer(`M45 ${stemY}h10M50 ${stemY - 4}v8`, WHITE, 2.4, 0.85),
+    {
+      path: createRectPath(stem),
+      opacity: 0.6,
+      stroke: WHITE,
+      strokeWidth: 0.8,
+    },
+    createStrokeLayer(`M45 ${stemY}h10M50 ${stemY - 4}v8`, SHADE, 2.6, 0.4),
   ];
 }
 
