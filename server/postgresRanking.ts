@@ -2,6 +2,7 @@ import { createHash, randomBytes } from 'node:crypto';
 import type { Leaderboard } from '../src/domain/ranking';
 import type { RankingService } from '../src/services/ranking';
 import type { Database } from './database';
+import { isOffensiveName } from './offensiveNames';
 import {
   assertPlausible,
   createUnknownPlayerRefusal,
@@ -41,7 +42,7 @@ export function createPostgresRanking(
 
   return {
     async createPlayer(input) {
-      const name = parsePlayerName(input);
+      const name = parsePlayerName(input, isOffensiveName);
       const playerId = randomBytes(PLAYER_ID_BYTES).toString('hex');
       await database.runQuery(
         'INSERT INTO players (id_hash, name) VALUES ($1, $2)',
@@ -51,7 +52,7 @@ export function createPostgresRanking(
     },
 
     async renamePlayer(playerId, input) {
-      const name = parsePlayerName(input);
+      const name = parsePlayerName(input, isOffensiveName);
       await writePlayer(
         'UPDATE players SET name = $2 WHERE id_hash = $1 RETURNING 1',
         playerId,

@@ -1,3 +1,4 @@
+// The in-memory fake shares these rules, so this file imports no server package.
 import {
   findNameViolation,
   normalizedNameSchema,
@@ -8,10 +9,12 @@ import {
   type WeeklySubmission,
 } from '../src/domain/ranking';
 import { playerNameStrings } from '../src/localization/playerName';
-import { isOffensiveName } from './offensiveNames';
 
 /** Returns `input` as it is stored, or throws a refusal whose message is written for the user. */
-export function parsePlayerName(input: string): string {
+export function parsePlayerName(
+  input: string,
+  isOffensiveName: (name: string) => boolean,
+): string {
   const name = normalizedNameSchema.parse(input);
   const violation =
     findNameViolation(name) ?? (isOffensiveName(name) ? 'offensive' : null);

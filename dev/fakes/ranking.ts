@@ -46,6 +46,11 @@ export function getBoardKey(query: LeaderboardQuery): string {
   return query.kind === 'weekly' ? query.week : `grid_${query.grid}`;
 }
 
+/** Two words replace the server's word list, which stays out of the app's bundles. */
+function isOffensiveName(name: string): boolean {
+  return /fuck|shit/i.test(name);
+}
+
 /** Returns an in-memory ranking server that applies the real server's rules. */
 export function createFakeRanking({
   getDate,
@@ -99,7 +104,7 @@ export function createFakeRanking({
 
     createPlayer: input =>
       handleCall('createPlayer', () => {
-        const name = parsePlayerName(input);
+        const name = parsePlayerName(input, isOffensiveName);
         const playerId = `fake_player_${++data.lastSequenceNumber}`;
         data.players[playerId] = { name, scores: {} };
         return { playerId, name };
@@ -107,7 +112,7 @@ export function createFakeRanking({
 
     renamePlayer: (playerId, input) =>
       handleCall('renamePlayer', () => {
-        const name = parsePlayerName(input);
+        const name = parsePlayerName(input, isOffensiveName);
         getPlayer(playerId).name = name;
         return name;
       }),
