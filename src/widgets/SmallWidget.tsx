@@ -4,6 +4,7 @@ import {
   type FlexWidgetStyle,
   SvgWidget,
 } from 'react-native-android-widget';
+import type { Size } from '../domain/keyboardLayout';
 import { REFRESH_LINK } from '../domain/links';
 import { sectionTitles } from '../localization/common';
 import { widgetStrings } from '../localization/widgets';
@@ -15,20 +16,32 @@ import type { WidgetTheme } from './widgetTheme';
 
 interface SmallWidgetProps {
   theme: WidgetTheme;
+  size: Size;
   tapCount: number;
 }
 
-const KEY_SIZE = 70;
-const MIN_KEY_SIZE = 40;
+/** From this ratio of height to width, the key is centred above its label. */
+const TALL_RATIO = 1.2;
+/** The key's side as a share of the widget's height. */
+const KEY_HEIGHT_RATIO = 0.37;
+const MAX_KEY_WIDTH_RATIO = 0.7;
 
 export function SmallWidget({
   theme,
+  size,
   tapCount,
 }: SmallWidgetProps): ReactElement {
-  // The text has a minimum size, so the key shrinks faster than `scale`.
-  const keySize = Math.max(
-    Math.round(KEY_SIZE * Math.min(theme.scale, theme.scale ** 2)),
-    MIN_KEY_SIZE,
+  const keySize = Math.round(
+    Math.min(size.height * KEY_HEIGHT_RATIO, size.width * MAX_KEY_WIDTH_RATIO),
+  );
+  const keycap = (
+    <SvgWidget
+      svg={createRefreshKeySvg()}
+      style={{ width: keySize, height: keySize }}
+    />
+  );
+  const label = (
+    <WidgetText theme={theme} variant="label" text={sectionTitles.refresh} />
   );
   return (
     <WidgetCard
@@ -38,29 +51,33 @@ export function SmallWidget({
       label={widgetStrings.formatRefreshLabel(tapCount)}
     >
       <TapCount theme={theme} tapCount={tapCount} />
-      <FlexWidget style={styles.keyRow}>
-        <FlexWidget style={styles.keyLabel}>
-          <WidgetText
-            theme={theme}
-            variant="label"
-            text={sectionTitles.refresh}
-          />
+      {size.height >= size.width * TALL_RATIO ? (
+        <FlexWidget style={styles.keyColumn}>
+          {keycap}
+          {label}
         </FlexWidget>
-        <SvgWidget
-          svg={createRefreshKeySvg()}
-          style={{ width: keySize, height: keySize }}
-        />
-      </FlexWidget>
+      ) : (
+        <FlexWidget style={styles.keyRow}>
+          {label}
+          {keycap}
+        </FlexWidget>
+      )}
     </WidgetCard>
   );
 }
 
 const styles = {
+  keyColumn: {
+    flex: 1,
+    width: 'match_parent',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+  },
   keyRow: {
     flex: 1,
     width: 'match_parent',
     flexDirection: 'row',
     alignItems: 'flex-end',
+    justifyContent: 'space-between',
   },
-  keyLabel: { flex: 1 },
 } satisfies Record<string, FlexWidgetStyle>;

@@ -6,7 +6,7 @@ import type { WidgetTheme } from './widgetTheme';
 const MIN_FONT_SIZE = 11;
 
 const VARIANTS = {
-  counter: { fontSize: 30, fontFamily: fontFamilies.bold, color: 'text' },
+  counter: { fontSize: 28, fontFamily: fontFamilies.bold, color: 'text' },
   title: { fontSize: 17, fontFamily: fontFamilies.bold, color: 'text' },
   label: { fontSize: 14, fontFamily: fontFamilies.bold, color: 'text' },
   caption: {

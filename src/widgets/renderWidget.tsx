@@ -21,7 +21,7 @@ export function renderWidget(
   function renderScheme(scheme: ColorScheme): ReactElement {
     if (info.widgetName === 'SmallWidget') {
       const theme = createWidgetTheme(scheme, info);
-      return <SmallWidget theme={theme} tapCount={tapCount} />;
+      return <SmallWidget theme={theme} size={info} tapCount={tapCount} />;
     }
     // The text and the keyboard each take half of the width.
     const theme = createWidgetTheme(scheme, { ...info, width: info.width / 2 });
