@@ -2,7 +2,7 @@
 export type AdDestination =
   | { name: 'Board'; params: { designId: string } }
   | {
-      name: 'Session' | 'Play' | 'Lab' | 'Studio' | 'Game' | 'Settings';
+      name: 'Session' | 'Play' | 'Lab' | 'Studio' | 'Game';
       params?: undefined;
     };
 
@@ -59,9 +59,9 @@ export const HOUSE_ADS: readonly HouseAd[] = [
     destination: { name: 'Game' },
   },
   {
-    title: 'Escape the ads',
-    message: 'Subscribe in Settings',
+    title: 'Big Escape',
+    message: 'One giant ceramic key',
     designId: 'big_escape',
-    destination: { name: 'Settings' },
+    destination: { name: 'Board', params: { designId: 'big_escape' } },
   },
 ];

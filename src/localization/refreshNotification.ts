@@ -3,6 +3,7 @@ export const refreshNotificationStrings = {
   title: 'Take a 30-second refresh',
   body: 'One key, no score.',
   action: 'Start refresh',
+  sectionTitle: 'Notifications',
   settingTitle: 'Refresh shortcut',
   persistentDescription:
     'Keeps a silent notification in the shade that starts a refresh.',

@@ -1,6 +1,7 @@
 import { formatQuantity } from './format';
 
 export const subscriptionStrings = {
+  sectionTitle: 'Subscription',
   title: 'Remove ads',
   description: 'No banners anywhere. Every design and sound stays free.',
   activeTitle: 'Ads removed',

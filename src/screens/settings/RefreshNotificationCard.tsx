@@ -1,18 +1,18 @@
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { Button } from '../../components/controls/Button';
-import { Card } from '../../components/controls/Card';
 import { Notice } from '../../components/controls/Notice';
 import { ToggleRow } from '../../components/controls/ToggleRow';
 import { useRuntime } from '../../hooks/useRuntime';
 import { refreshNotificationStrings as strings } from '../../localization/refreshNotification';
+import { SettingsSection } from './SettingsSection';
 
 export function RefreshNotificationCard(): ReactElement {
   const { refreshNotification, services } = useRuntime();
   const isEnabled = useStore(refreshNotification.enabledStore);
   const error = useStore(refreshNotification.errorStore);
   return (
-    <Card testID="settings-notification-card">
+    <SettingsSection title={strings.sectionTitle}>
       <ToggleRow
         icon="bell-outline"
         accent="green"
@@ -46,6 +46,6 @@ export function RefreshNotificationCard(): ReactElement {
           testID="settings-notification-permission-button"
         />
       )}
-    </Card>
+    </SettingsSection>
   );
 }

@@ -10,8 +10,10 @@ import { AppearanceSection } from './AppearanceSection';
 import { DeleteAllRow } from './DeleteAllRow';
 import { ExportRow } from './ExportRow';
 import { ImportRow } from './ImportRow';
+import { RefreshNotificationCard } from './RefreshNotificationCard';
 import { SettingsSection } from './SettingsSection';
 import { SoundSection } from './SoundSection';
+import { SubscriptionCard } from './SubscriptionCard';
 
 export function SettingsScreen(): ReactElement {
   const navigation = useNavigation();
@@ -19,6 +21,8 @@ export function SettingsScreen(): ReactElement {
     <ScrollScreen title={sectionTitles.settings} testID="settings-screen">
       <AppearanceSection />
       <SoundSection />
+      <RefreshNotificationCard />
+      <SubscriptionCard />
       <SettingsSection title={settingsStrings.data}>
         <ExportRow />
         <Divider />

@@ -3,13 +3,13 @@ import { Linking } from 'react-native';
 import { useStore } from 'zustand';
 import { AppText } from '../../components/controls/AppText';
 import { Button } from '../../components/controls/Button';
-import { Card } from '../../components/controls/Card';
 import { Notice } from '../../components/controls/Notice';
 import { RowContent } from '../../components/controls/RowContent';
 import { useRuntime } from '../../hooks/useRuntime';
 import { commonStrings } from '../../localization/common';
 import { subscriptionStrings as strings } from '../../localization/subscription';
 import type { BillingOutcome } from '../../stores/subscriptionStore';
+import { SettingsSection } from './SettingsSection';
 
 const RESULT_TONES = {
   active: 'success',
@@ -93,7 +93,7 @@ export function SubscriptionCard(): ReactElement {
   }
 
   return (
-    <Card testID="settings-subscription-card">
+    <SettingsSection title={strings.sectionTitle}>
       <RowContent
         icon={adsRemoved ? 'check-decagram' : 'advertisements-off'}
         accent={adsRemoved ? 'green' : 'amber'}
@@ -120,6 +120,6 @@ export function SubscriptionCard(): ReactElement {
       ) : (
         <OfferActions />
       )}
-    </Card>
+    </SettingsSection>
   );
 }
