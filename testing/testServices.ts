@@ -2,6 +2,7 @@ import { createFakeAudio } from '../dev/fakes/audio';
 import { createFakeFiles } from '../dev/fakes/files';
 import { createFakeHaptics } from '../dev/fakes/haptics';
 import { createFakeNotifications } from '../dev/fakes/notifications';
+import { createFakeKeepAwake } from '../dev/fakes/keepAwake';
 import { createFakePhotos } from '../dev/fakes/photos';
 import { createMemoryStorage } from '../dev/fakes/storage';
 import { createFakeWidgets } from '../dev/fakes/widgets';
@@ -28,6 +29,7 @@ export function createTestServices(seed: Seed = {}) {
     files: createFakeFiles(),
     haptics: createFakeHaptics(),
     notifications: createFakeNotifications(environment.switches),
+    keepAwake: createFakeKeepAwake(),
     photos: createFakePhotos(environment),
     random: createSeededRandom(1),
     region: { getFirstWeekday: () => MONDAY },

@@ -2,6 +2,7 @@ import { deviceRegion } from '../../src/native/region';
 import type { Services } from '../../src/services/services';
 import { createFakeHaptics } from '../fakes/haptics';
 import { createFakeNotifications } from '../fakes/notifications';
+import { createFakeKeepAwake } from '../fakes/keepAwake';
 import { createFakePhotos } from '../fakes/photos';
 import { createFakeWidgets } from '../fakes/widgets';
 import type { DevEnvironment } from '../standIns';
@@ -17,6 +18,7 @@ export function createPreviewServices(environment: DevEnvironment): Services {
     files: createBrowserFiles(),
     haptics: createFakeHaptics(),
     notifications: createFakeNotifications(environment.switches),
+    keepAwake: createFakeKeepAwake(),
     photos: createFakePhotos(environment, pickPreviewPhoto),
     random: Math.random,
     region: deviceRegion,

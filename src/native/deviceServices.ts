@@ -7,6 +7,7 @@ import { deviceClock } from './clock';
 import { createDeviceFiles } from './files';
 import { createDeviceHaptics } from './haptics';
 import { createDeviceConnectivity } from './connectivity';
+import { deviceKeepAwake } from './keepAwake';
 import { deviceLifecycle } from './lifecycle';
 import { createDeviceNotifications } from './notifications';
 import { devicePhotos } from './photos';
@@ -28,6 +29,7 @@ export function createDeviceServices(): Services {
     files: createDeviceFiles(),
     haptics: createDeviceHaptics(),
     connectivity: createDeviceConnectivity(),
+    keepAwake: deviceKeepAwake,
     lifecycle: deviceLifecycle,
     notifications: createDeviceNotifications(),
     photos: devicePhotos,

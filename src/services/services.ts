@@ -6,6 +6,7 @@ import type { Clock } from './clock';
 import type { FileService } from './files';
 import type { Haptics } from './haptics';
 import type { Connectivity } from './connectivity';
+import type { KeepAwake } from './keepAwake';
 import type { Lifecycle } from './lifecycle';
 import type { NotificationService } from './notifications';
 import type { PhotoService } from './photos';
@@ -24,6 +25,7 @@ export interface Services {
   files: FileService;
   haptics: Haptics;
   connectivity: Connectivity;
+  keepAwake: KeepAwake;
   lifecycle: Lifecycle;
   notifications: NotificationService;
   photos: PhotoService;
