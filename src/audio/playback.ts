@@ -43,6 +43,10 @@ export interface Playback<Event extends KeyEvent = KeyEvent> {
   subscribeToProgress(listener: (playedSeconds: number) => void): Unsubscribe;
 }
 
+export function isRunningStatus(status: PlaybackStatus): boolean {
+  return status === 'starting' || status === 'playing';
+}
+
 export function isFinalStatus(status: PlaybackStatus): boolean {
   return status === 'finished' || status === 'stopped';
 }
@@ -114,7 +118,7 @@ export function createPlayback<Event extends KeyEvent>(
   }
 
   function pause(): void {
-    if (status === 'starting' || status === 'playing') {
+    if (isRunningStatus(status)) {
       halt('paused');
     }
   }

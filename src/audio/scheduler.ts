@@ -6,6 +6,7 @@ import type { AudioEngine } from './audioEngine';
 import {
   createPlayback,
   isFinalStatus,
+  isRunningStatus,
   type Playback,
   type PlaybackOptions,
 } from './playback';
@@ -61,7 +62,7 @@ export function createScheduler({
       if (!isFinalStatus(status)) {
         audio.showPlaybackNotification({
           ...text,
-          isPlaying: status === 'starting' || status === 'playing',
+          isPlaying: isRunningStatus(status),
           playedSeconds: playback.getPlayedSeconds(),
           durationSeconds,
         });
