@@ -16,6 +16,7 @@ import {
   createRefreshNotificationStore,
   type RefreshNotificationStore,
 } from '../stores/refreshNotificationStore';
+import { createStudioStore, type StudioStore } from '../stores/studioStore';
 import {
   createSubscriptionStore,
   type SubscriptionStore,
@@ -38,6 +39,7 @@ export interface Runtime extends UserStores {
   library: DesignLibrary;
   missingPhotos: MissingPhotos;
   refreshNotification: RefreshNotificationStore;
+  studio: StudioStore;
   subscription: SubscriptionStore;
   /** Null in a build without a server address. */
   ranking: RankingStore | null;
@@ -57,6 +59,7 @@ export function createRuntime(services: Services): Runtime {
   const userStores = createUserStores(database);
   const today = createTodayStore(services.clock);
   const tapCounter = createTapCounter(database, userStores.dailyTaps, today);
+  const library = createDesignLibrary(userStores, tapCounter, services);
   const audioEngine = createAudioEngine({
     ...services,
     getSettings: userStores.settings.get,
@@ -68,12 +71,13 @@ export function createRuntime(services: Services): Runtime {
     audioEngine,
     scheduler: createScheduler({ ...services, engine: audioEngine }),
     database,
-    library: createDesignLibrary(userStores, tapCounter, services),
+    library,
     missingPhotos: createMissingPhotos(),
     refreshNotification: createRefreshNotificationStore(
       database,
       services.notifications,
     ),
+    studio: createStudioStore(database, library, services),
     subscription: createSubscriptionStore(database, services.billing),
     ranking:
       services.ranking &&

@@ -6,6 +6,7 @@ import { startEntitlementChecks } from './entitlementChecks';
 import { startPushMessages } from './pushMessages';
 import { startRankingSync } from './rankingSync';
 import { startRefreshNotificationSync } from './refreshNotificationSync';
+import { startPhotoCleanup } from './photoCleanup';
 import { startTapFlushing } from './tapFlushing';
 import { startUnlockAnnouncements } from './unlockAnnouncements';
 import { startWeeklyGoalUpdates } from './weeklyGoalUpdates';
@@ -19,6 +20,7 @@ const TASKS: readonly ((runtime: Runtime) => Unsubscribe)[] = [
   startRankingSync,
   startPushMessages,
   startRefreshNotificationSync,
+  startPhotoCleanup,
   startTapFlushing,
   startUnlockAnnouncements,
   startWeeklyGoalUpdates,

@@ -1,0 +1,99 @@
+import type { ReactElement } from 'react';
+import { Button } from '../../../components/controls/Button';
+import { Dialog } from '../../../components/controls/Dialog';
+import { useRuntime } from '../../../hooks/useRuntime';
+import { commonStrings } from '../../../localization/common';
+import { studioDialogStrings as strings } from '../../../localization/studio';
+import { DesignMenu } from './DesignMenu';
+import type { StudioDialogProps } from './dialogProps';
+
+/**
+ * Every case returns `Dialog` itself, so that one modal stays mounted from the menu
+ * to a confirmation: iOS cannot present a modal while another is being dismissed.
+ */
+export function StudioDialog({
+  draft,
+  actions,
+}: StudioDialogProps): ReactElement | null {
+  const { studio } = useRuntime();
+  const { dialog } = actions;
+  const { name } = draft.history.present;
+
+  function closeDialog(): void {
+    studio.closeEditGroup();
+    actions.setDialog(null);
+  }
+
+  switch (dialog?.kind) {
+    case undefined:
+      return null;
+    case 'menu':
+      return (
+        <Dialog
+          title={strings.menuTitle}
+          onDismiss={closeDialog}
+          testID="studio-menu-dialog"
+        >
+          <DesignMenu draft={draft} actions={actions} />
+        </Dialog>
+      );
+    case 'delete':
+      return (
+        <Dialog
+          title={strings.formatDeleteTitle(name)}
+          message={strings.deleteMessage}
+          onDismiss={closeDialog}
+          testID="studio-delete-dialog"
+        >
+          <Button
+            variant="danger"
+            label={strings.delete}
+            onPress={() => actions.deleteDesign(draft)}
+            testID="studio-delete-dialog-confirm"
+          />
+          <Button
+            variant="secondary"
+            label={commonStrings.cancel}
+            onPress={closeDialog}
+            testID="studio-delete-dialog-cancel"
+          />
+        </Dialog>
+      );
+    case 'unsaved':
+      return (
+        <Dialog
+          title={strings.unsavedTitle}
+          message={strings.formatUnsavedMessage(name)}
+          onDismiss={closeDialog}
+          testID="studio-unsaved-dialog"
+        >
+          <Button
+            label={strings.saveChanges}
+            onPress={() => {
+              closeDialog();
+              if (actions.saveDesign(draft)) {
+                dialog.proceed();
+              }
+            }}
+            testID="studio-unsaved-dialog-save"
+          />
+          <Button
+            variant="danger"
+            label={strings.discard}
+            onPress={() => {
+              closeDialog();
+              studio.openDesign(draft.baseDesign);
+              dialog.proceed();
+            }}
+            testID="studio-unsaved-dialog-discard"
+          />
+          <Button
+            variant="secondary"
+            label={strings.keepEditing}
+            onPress={closeDialog}
+            testID="studio-unsaved-dialog-cancel"
+          />
+        </Dialog>
+      );
+  }
+}

@@ -1,0 +1,7 @@
+import type { StudioDraft } from '../../../domain/studioDraft';
+import type { StudioActions } from '../useStudioActions';
+
+export interface StudioDialogProps {
+  draft: StudioDraft;
+  actions: StudioActions;
+}
