@@ -22,6 +22,7 @@ export interface KeyboardProps extends KeyboardOptions {
 /**
  * A silent, animated keyboard, as large as fits its container and centred in
  * it. A press renders nothing. `PlayableKeyboard` adds sound and haptics.
+ * Effects overflow the container: see `KeyboardEffects`.
  */
 export function Keyboard({
   ref,
@@ -54,6 +55,7 @@ export function Keyboard({
         {layout.keySize > 0 && (
           <KeyboardBody
             {...options}
+            box={box}
             layout={layout}
             motion={motion}
             pointers={pointers}

@@ -1,11 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View, type ViewStyle } from 'react-native';
+import { View, type ViewStyle } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import type { SharedValue } from 'react-native-reanimated';
-import type { KeyboardLayout } from '../../domain/keyboardLayout';
+import type { KeyboardLayout, Size } from '../../domain/keyboardLayout';
 import { EMPTY_LEGEND } from '../../domain/legend';
 import type { TrackedPointer } from '../../domain/pointerTracker';
 import { keyboardStrings } from '../../localization/keyboard';
+import { KeyboardEffects } from '../effects/KeyboardEffects';
 import { createCapShape } from './artwork/capShape';
 import { createCapTopStyle, Key } from './Key';
 import type { KeyboardAppearance } from './keyboardAppearance';
@@ -38,6 +39,8 @@ export interface KeyboardOptions extends KeyCallbacks {
 }
 
 interface KeyboardBodyProps extends KeyboardOptions {
+  /** Size of the keyboard's container. */
+  box: Size;
   layout: KeyboardLayout;
   motion: KeyMotion;
   pointers: SharedValue<TrackedPointer[]>;
@@ -46,6 +49,7 @@ interface KeyboardBodyProps extends KeyboardOptions {
 /** The layers of a measured keyboard, back to front: case, backlighting, keys. */
 export function KeyboardBody({
   design,
+  box,
   testArea,
   isInteractive = true,
   renderKeyOverlay,
@@ -94,23 +98,25 @@ export function KeyboardBody({
     );
   }
 
+  // The gesture's view is outside the effects, so a bouncing case never shifts the hit test.
   return (
-    <View style={{ width, height }}>
-      <KeyboardCase
-        caseType={design.caseType}
-        size={design.size}
-        width={width}
-      />
-      <StaticLedLayer led={design.led} layout={layout} />
-      <GestureDetector gesture={gesture}>
-        <View collapsable={false} style={styles.keys}>
+    <GestureDetector gesture={gesture}>
+      <View collapsable={false} style={{ width, height }}>
+        <KeyboardEffects
+          design={design}
+          layout={layout}
+          box={box}
+          motion={motion}
+        >
+          <KeyboardCase
+            caseType={design.caseType}
+            size={design.size}
+            width={width}
+          />
+          <StaticLedLayer led={design.led} layout={layout} />
           {design.capColors.map(renderKey)}
-        </View>
-      </GestureDetector>
-    </View>
+        </KeyboardEffects>
+      </View>
+    </GestureDetector>
   );
 }
-
-const styles = StyleSheet.create({
-  keys: { flex: 1 },
-});

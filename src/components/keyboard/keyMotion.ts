@@ -12,10 +12,11 @@ import {
 import { KEYBOARD_SIZES } from '../../domain/design';
 import type { KeyTransition } from '../../domain/pointerTracker';
 
-interface PressLog {
-  /** Presses since the keyboard mounted. */
-  pressCount: number;
-  /** The keys of the latest presses, oldest first. */
+/** A stream of events on keys. Read it with `useKeyLogReaction`. */
+export interface KeyLog {
+  /** Entries since the keyboard mounted. */
+  entryCount: number;
+  /** The keys of the latest entries, oldest first. */
   keyIndices: number[];
 }
 
@@ -25,8 +26,9 @@ export interface KeyMotion {
   keyProgress: readonly SharedValue<number>[];
   /** By key index: whether the latest transition was a press. */
   isKeyDown: SharedValue<boolean[]>;
-  /** Read it with `useKeyPressReaction`. */
-  pressLog: SharedValue<PressLog>;
+  pressLog: SharedValue<KeyLog>;
+  /** The keys that bursts start from. */
+  burstLog: SharedValue<KeyLog>;
 }
 
 const MAX_KEY_COUNT = Math.max(...KEYBOARD_SIZES);
@@ -51,15 +53,29 @@ export function useKeyMotion(): KeyMotion {
   const [motion] = useState<KeyMotion>(() => ({
     keyProgress: Array.from({ length: MAX_KEY_COUNT }, () => makeMutable(0)),
     isKeyDown: makeMutable(Array<boolean>(MAX_KEY_COUNT).fill(false)),
-    pressLog: makeMutable<PressLog>({ pressCount: 0, keyIndices: [] }),
+    pressLog: makeMutable<KeyLog>({ entryCount: 0, keyIndices: [] }),
+    burstLog: makeMutable<KeyLog>({ entryCount: 0, keyIndices: [] }),
   }));
   return motion;
 }
 
+export function appendToKeyLog(
+  log: SharedValue<KeyLog>,
+  keyIndex: number,
+): void {
+  'worklet';
+  const { entryCount, keyIndices } = log.get();
+  log.set({
+    entryCount: entryCount + 1,
+    keyIndices: [...keyIndices, keyIndex].slice(-MAX_KEY_COUNT),
+  });
+}
+
 /** Ignores an index outside the keyboard and the release of a key that is up. */
 export function animateKey(
-  { keyProgress, isKeyDown, pressLog }: KeyMotion,
+  { keyProgress, isKeyDown, pressLog, burstLog }: KeyMotion,
   { direction, keyIndex }: KeyTransition,
+  hasBurst = true,
 ): void {
   'worklet';
   const progress = keyProgress[keyIndex];
@@ -74,11 +90,10 @@ export function animateKey(
   );
   if (isPress) {
     progress.set(withTiming(1, PRESS_TIMING));
-    const { pressCount, keyIndices } = pressLog.get();
-    pressLog.set({
-      pressCount: pressCount + 1,
-      keyIndices: [...keyIndices, keyIndex].slice(-MAX_KEY_COUNT),
-    });
+    appendToKeyLog(pressLog, keyIndex);
+    if (hasBurst) {
+      appendToKeyLog(burstLog, keyIndex);
+    }
   } else if (progress.get() < 1) {
     // A key released before it is fully down completes its travel, so a fast swipe stays visible.
     progress.set(
@@ -93,19 +108,20 @@ export function animateKey(
   }
 }
 
-/** Calls the worklet `onPress` on the UI thread once for each press, also when several share a frame. */
-export function useKeyPressReaction(
-  { pressLog }: KeyMotion,
-  onPress: (keyIndex: number) => void,
+/** Calls the worklet `onEntry` on the UI thread once for each new entry of `log`, also when several share a frame. */
+export function useKeyLogReaction(
+  log: SharedValue<KeyLog>,
+  onEntry: (keyIndex: number) => void,
 ): void {
   useAnimatedReaction(
-    () => pressLog.get(),
-    (log, previousLog) => {
-      const newPressCount = log.pressCount - (previousLog ?? log).pressCount;
-      if (newPressCount > 0) {
-        log.keyIndices
-          .slice(-newPressCount)
-          .forEach(keyIndex => onPress(keyIndex));
+    () => log.get(),
+    (current, previous) => {
+      const newEntryCount =
+        current.entryCount - (previous ?? current).entryCount;
+      if (newEntryCount > 0) {
+        current.keyIndices
+          .slice(-newEntryCount)
+          .forEach(keyIndex => onEntry(keyIndex));
       }
     },
   );

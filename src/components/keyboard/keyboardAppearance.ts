@@ -10,4 +10,6 @@ export type KeyboardAppearance = Pick<
   | 'capColors'
   | 'legends'
   | 'led'
+  | 'effects'
+  | 'burst'
 >;
