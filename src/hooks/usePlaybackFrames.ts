@@ -6,7 +6,7 @@ import { usePlaybackStatus } from './usePlaybackStatus';
 
 interface PlaybackFrameHandlers<Event> {
   /** Called in the first frame after the audio clock passes the event. */
-  onEvent(event: Event): void;
+  onEvent?(event: Event): void;
   /** Called once per frame, after that frame's events. */
   onFrame?(playedSeconds: number): void;
   /** Called when events stop or are skipped. Release any key that is still down. */
@@ -29,7 +29,7 @@ export function usePlaybackFrames<Event extends KeyEvent>(
     (fromSeconds: number, toSeconds: number) => {
       if (toSeconds - fromSeconds > MAX_FRAME_GAP_SECONDS) {
         handlers.onReset?.();
-      } else {
+      } else if (handlers.onEvent) {
         playback.listEvents(fromSeconds, toSeconds).forEach(handlers.onEvent);
       }
       handlers.onFrame?.(toSeconds);

@@ -8,14 +8,15 @@ export const SAMPLE_RATE = 48_000;
  * Returns an audio service that decodes the built WAV files and renders through a real
  * Web Audio implementation. `render()` resolves to the left and right channels.
  */
-export function createOfflineAudio(durationSeconds) {
-  const frameCount = durationSeconds * SAMPLE_RATE;
-  const offline = new OfflineAudioContext(2, frameCount, SAMPLE_RATE);
+export function createOfflineAudio(durationSeconds, sampleRate = SAMPLE_RATE) {
+  const frameCount = durationSeconds * sampleRate;
+  const offline = new OfflineAudioContext(2, frameCount, sampleRate);
   const context = {
     state: 'running',
     currentTime: 0,
-    sampleRate: SAMPLE_RATE,
+    sampleRate,
     destination: offline.destination,
+    createBuffer: (...shape) => offline.createBuffer(...shape),
     createBufferSource: () => offline.createBufferSource(),
     createGain: () => offline.createGain(),
     createStereoPanner: () => offline.createStereoPanner(),
@@ -24,6 +25,7 @@ export function createOfflineAudio(durationSeconds) {
   return {
     ...createFakeAudio(),
     context,
+    offlineContext: offline,
     decodeAsset: async filePath =>
       offline.decodeAudioData(new Uint8Array(await readFile(filePath)).buffer),
     render: async () => {
