@@ -14,25 +14,24 @@ export const rankingStrings = {
   openRecords: 'Open Records',
 
   joinTitle: 'Tap against the world',
-  joinMessage: 'Compare your weekly taps and game scores. No account needed.',
+  joinMessage: 'Weekly taps and game scores. No sign-in.',
   disclosureTitle: 'What is sent if you join',
   disclosure: {
     name: { title: 'Your ranking name', description: 'Shown to other players' },
     taps: {
       title: 'Your weekly taps',
-      description: 'One total and its week, shown to other players',
+      description: 'One total a week, shown to others',
     },
     scores: {
       title: 'Your best game scores',
-      description: 'For 2×2 and 3×3, shown to other players',
+      description: 'For 2×2 and 3×3, shown to others',
     },
     playerId: {
       title: 'A random player ID',
-      description: 'Proves that the entry is yours, never shown',
+      description: 'Proves the entry is yours, never shown',
     },
   },
-  disclosureFooter:
-    'Nothing else is sent. Leave at any time and all of it is deleted.',
+  disclosureFooter: 'Nothing else is sent. Leaving deletes all of it.',
   nameLabel: 'Ranking name',
   nameHint: `${MIN_NAME_LENGTH} to ${MAX_NAME_LENGTH} letters, digits or spaces`,
   suggestName: 'Suggest another name',

@@ -25,7 +25,7 @@ interface JoinViewProps {
 export function JoinView({ ranking }: JoinViewProps): ReactElement {
   const { random } = useServices();
   const expiredName = useStore(ranking.expiredName.store);
-  const isDeletePending = useStore(ranking.pendingDelete.store, Boolean);
+  const { hasDeleteFailed } = useStore(ranking.requestStatus);
   const form = useNameForm(
     () => expiredName ?? generatePlayerName(random),
     ranking.joinRanking,
@@ -41,7 +41,7 @@ export function JoinView({ ranking }: JoinViewProps): ReactElement {
           testID="ranking-expired-notice"
         />
       )}
-      {isDeletePending && (
+      {hasDeleteFailed && (
         <Notice
           tone="warning"
           icon="cloud-off-outline"

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { Button } from '../../components/controls/Button';
+import { IconButton } from '../../components/controls/IconButton';
 import { Notice } from '../../components/controls/Notice';
 import { TextField } from '../../components/controls/TextField';
 import { generatePlayerName } from '../../domain/playerName';
 import { useServices } from '../../hooks/useRuntime';
 import { commonStrings } from '../../localization/common';
 import { rankingStrings } from '../../localization/ranking';
-import { IconButton } from '../../components/controls/IconButton';
 import type { NameForm } from './useNameForm';
 
 interface NameFieldsProps {

@@ -32,6 +32,11 @@ interface PodiumColumnProps {
 /** Space below a pedestal's text, in dp, which sets the heights of the three steps. */
 const PEDESTAL_PADDING = { 1: 36, 2: 20, 3: 8 };
 
+/** A name's number alone on the second line would read as a score. */
+function bindTrailingNumber(name: string): string {
+  return name.replace(/ (?=\d+$)/, '\u00a0');
+}
+
 export function Podium({ rows, caption, action }: PodiumProps): ReactElement {
   return (
     <PodiumBackdrop testID="ranking-podium">
@@ -62,10 +67,8 @@ function PodiumColumn({ rank, row }: PodiumColumnProps): ReactElement {
       testID={row?.isOwn ? 'ranking-own-row' : `ranking-row-${rank}`}
       style={styles.column}
     >
-      {rank === 1 && row && (
-        <Icon name="crown" size={26} color={MEDAL_COLORS[1]} />
-      )}
       <View style={[styles.medal, !row && styles.vacant]}>
+        {rank === 1 && <Icon name="crown" size={26} color={MEDAL_COLORS[1]} />}
         <MedalKeycap rank={rank} baseSize={isTablet ? 96 : 64} />
       </View>
       <View
@@ -88,7 +91,7 @@ function PodiumColumn({ rank, row }: PodiumColumnProps): ReactElement {
           isCentered
           style={styles.name}
         >
-          {row?.name}
+          {row && bindTrailingNumber(row.name)}
         </AppText>
       </View>
     </View>
@@ -111,7 +114,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
   },
   column: { flex: 1, alignItems: 'center' },
-  medal: { zIndex: 1, marginBottom: -spacing.sm },
+  medal: { zIndex: 1, alignItems: 'center', marginBottom: -spacing.sm },
   vacant: { opacity: 0.45 },
   pedestal: {
     alignSelf: 'stretch',

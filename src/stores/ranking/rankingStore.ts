@@ -23,6 +23,8 @@ export interface RequestStatus {
   isLoadingById: Partial<Record<LeaderboardId, boolean>>;
   /** Whether the latest leaderboard request found the server unavailable. */
   isOffline: boolean;
+  /** Whether the pending delete was attempted and is waiting for a retry. */
+  hasDeleteFailed: boolean;
 }
 
 export interface RankingStore extends RankingRecords {
@@ -66,6 +68,7 @@ export function createRankingStore({
   const requestStatus = createStore<RequestStatus>(() => ({
     isLoadingById: {},
     isOffline: false,
+    hasDeleteFailed: false,
   }));
   const latestRequestNumbers = new Map<LeaderboardId, number>();
   let requestCount = 0;
@@ -117,11 +120,15 @@ export function createRankingStore({
       await service.deletePlayer(playerId);
     } catch (error) {
       if (!isRefusal(error, 'unknown_player')) {
+        requestStatus.setState({
+          hasDeleteFailed: pendingDelete.get() === playerId,
+        });
         throw error;
       }
     }
     if (pendingDelete.get() === playerId) {
       pendingDelete.reset();
+      requestStatus.setState({ hasDeleteFailed: false });
     }
   }
 
