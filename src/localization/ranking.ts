@@ -14,7 +14,7 @@ export const rankingStrings = {
   openRecords: 'Open Records',
 
   joinTitle: 'Tap against the world',
-  joinMessage: 'Weekly taps and game scores. No sign-in.',
+  joinMessage: 'Optional, with no account needed.',
   disclosureTitle: 'What is sent if you join',
   disclosure: {
     name: { title: 'Your ranking name', description: 'Shown to other players' },

@@ -1,5 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  Platform,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
 import { useScreenPadding } from '../../hooks/useScreenPadding';
 import { MAX_CONTENT_WIDTH, spacing } from '../../styles/tokens';
 import { ScreenHeader } from './ScreenHeader';
@@ -23,7 +29,13 @@ export function ScrollScreen({
 }: ScrollScreenProps): ReactElement {
   const padding = useScreenPadding();
   return (
-    <View testID={testID} style={styles.screen}>
+    // An edge-to-edge Android window does not resize for the keyboard. iOS adjusts the scroll insets.
+    <KeyboardAvoidingView
+      enabled={Platform.OS === 'android'}
+      behavior="padding"
+      testID={testID}
+      style={styles.screen}
+    >
       <ScreenHeader title={title}>{headerActions}</ScreenHeader>
       <ScrollView
         keyboardShouldPersistTaps="handled"
@@ -33,7 +45,7 @@ export function ScrollScreen({
         <View style={styles.column}>{children}</View>
       </ScrollView>
       {footer}
-    </View>
+    </KeyboardAvoidingView>
   );
 }
 

@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { AppText } from '../../components/controls/AppText';
 import { Button } from '../../components/controls/Button';
+import { Card } from '../../components/controls/Card';
 import { EmptyState } from '../../components/controls/EmptyState';
 import { commonStrings } from '../../localization/common';
 import { rankingStrings } from '../../localization/ranking';
-import { SECTION_ICONS } from '../../styles/sections';
 import { createThemedStyles } from '../../styles/theme';
 import { radii, spacing } from '../../styles/tokens';
 import { getScoreUnit } from './displayRows';
@@ -44,17 +45,18 @@ export function ListPlaceholder({
   }
   const unit = getScoreUnit(leaderboard.id);
   return (
-    <EmptyState
-      {...SECTION_ICONS.ranking}
-      title={rankingStrings.emptyTitle}
-      message={rankingStrings.emptyMessage[unit]}
-      testID="ranking-empty-state"
-    >
+    <Card testID="ranking-empty-state">
+      <AppText variant="heading" role="heading" isCentered>
+        {rankingStrings.emptyTitle}
+      </AppText>
+      <AppText color="secondaryText" isCentered>
+        {rankingStrings.emptyMessage[unit]}
+      </AppText>
       <Button
         label={rankingStrings.emptyAction[unit]}
         onPress={() => navigation.navigate(unit === 'tap' ? 'Gallery' : 'Game')}
       />
-    </EmptyState>
+    </Card>
   );
 }
 
