@@ -7,15 +7,17 @@ export interface LegendFit {
 
 /** Upper bounds of the advance widths in the legend font, in em. The first match applies. */
 const ADVANCE_WIDTHS: readonly (readonly [RegExp, number])[] = [
-  [/^[ijlI.,:;'|! ]/, 0.36],
-  [/^[frt1]/, 0.46],
+  [/^[ijlI' ]/, 0.36],
+  [/^[frt1.,:;|!]/, 0.46],
   [/^[mwMW@%#&]/, 1.08],
   [/^[a-z]/, 0.68],
+  [/^[GOQ]/, 0.88],
+  [/^[A-Z]/, 0.78],
   [/^[!-~]/, 0.88],
   [/^\p{Extended_Pictographic}/u, 1.4],
 ];
 /** Covers full-width scripts, which a system font draws. */
-const FALLBACK_ADVANCE_WIDTH = 1.2;
+const FALLBACK_ADVANCE_WIDTH = 1.25;
 
 /** A word wider than this is set on two lines, since one line would be illegible. */
 const MAX_SINGLE_LINE_EM = 8.2;
