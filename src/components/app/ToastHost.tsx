@@ -12,6 +12,7 @@ import { createThemedStyles } from '../../styles/theme';
 import { MIN_TOUCH_SIZE, radii, shadows, spacing } from '../../styles/tokens';
 import { AppText } from '../controls/AppText';
 import { IconTile } from '../controls/IconTile';
+import { Celebration } from '../effects/Celebration';
 
 const TONE_STYLES: Record<
   ToastTone,
@@ -45,6 +46,9 @@ export function ToastHost(): ReactElement {
 
   return (
     <View style={[styles.host, { top }]}>
+      {toast?.tone === 'unlock' && !isMotionReduced && (
+        <Celebration key={toast.message} />
+      )}
       {toast && (
         <Animated.View
           entering={isMotionReduced ? undefined : FadeInUp}

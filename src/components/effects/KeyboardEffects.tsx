@@ -1,12 +1,23 @@
-import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
 import type { KeyboardLayout, Size } from '../../domain/keyboardLayout';
+import { EMPTY_LEGEND } from '../../domain/legend';
 import { useIsScreenActive } from '../../hooks/useIsScreenActive';
 import { useReducedMotion } from '../../hooks/useReducedMotion';
 import type { KeyboardAppearance } from '../keyboard/keyboardAppearance';
 import type { KeyMotion } from '../keyboard/keyMotion';
 import { BurstLayer } from './BurstLayer';
-import { createEffectPalette } from './effectColors';
+import {
+  createEffectPalette,
+  getCapEffectColor,
+  type Palette,
+} from './effectColors';
+import { CaseBounce } from './press/CaseBounce';
+import { KeyEffects } from './press/KeyEffects';
+import { ScreenPulse } from './press/ScreenPulse';
+import { Underglow } from './press/Underglow';
+import { selectVisibleEffects } from './visibleEffects';
 
 interface KeyboardEffectsProps {
   design: KeyboardAppearance;
@@ -16,6 +27,21 @@ interface KeyboardEffectsProps {
   motion: KeyMotion;
   /** The case and the keys. */
   children: ReactNode;
+}
+
+function Overlay({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <View aria-hidden style={[StyleSheet.absoluteFill, styles.overlay]}>
+      {children}
+    </View>
+  );
+}
+
+/** The palette keeps its identity while its colours are equal, so most edits render no particle. */
+function useEffectPalette(
+  design: Pick<KeyboardAppearance, 'led' | 'capColors'>,
+): Palette {
+  return useShallow(createEffectPalette)(design);
 }
 
 /**
@@ -32,27 +58,65 @@ export function KeyboardEffects({
   motion,
   children,
 }: KeyboardEffectsProps): ReactElement {
-  const { led, capColors, burst } = design;
+  const { led, capColors, legends, material, heightMm } = design;
   const isEnabled = useIsScreenActive();
-  const isMotionReduced = useReducedMotion();
-  const palette = useMemo(
-    () => createEffectPalette({ led, capColors }),
-    [led, capColors],
-  );
-  const layerProps = { layout, motion, palette, isEnabled };
+  const { effects, burst } = selectVisibleEffects(design, useReducedMotion());
+  const palette = useEffectPalette({ led, capColors });
+  const layerProps = { layout, motion, isEnabled };
+  const keyEffectFlags = {
+    hasCapGlow: effects.includes('capGlow'),
+    hasRing: effects.includes('ring'),
+    hasFloatingLegend: effects.includes('floatingLegend'),
+  };
 
   return (
     <>
-      {children}
-      <View aria-hidden style={[StyleSheet.absoluteFill, styles.layer]}>
-        {burst && !isMotionReduced && (
-          <BurstLayer key={burst} {...layerProps} burst={burst} box={box} />
+      <Overlay>
+        {effects.includes('screenPulse') && (
+          <ScreenPulse {...layerProps} palette={palette} />
         )}
-      </View>
+      </Overlay>
+      <CaseBounce
+        {...layerProps}
+        isEnabled={isEnabled && effects.includes('caseBounce')}
+      >
+        <Overlay>
+          {effects.includes('underglow') && (
+            <Underglow {...layerProps} palette={palette} />
+          )}
+        </Overlay>
+        {children}
+        <Overlay>
+          {Object.values(keyEffectFlags).includes(true) &&
+            capColors.map((capColor, keyIndex) => (
+              <KeyEffects
+                key={keyIndex}
+                {...layerProps}
+                {...keyEffectFlags}
+                keyIndex={keyIndex}
+                color={getCapEffectColor(capColor, palette)}
+                legend={legends[keyIndex] ?? EMPTY_LEGEND}
+                material={material}
+                heightMm={heightMm}
+              />
+            ))}
+        </Overlay>
+      </CaseBounce>
+      <Overlay>
+        {burst && (
+          <BurstLayer
+            key={burst}
+            {...layerProps}
+            palette={palette}
+            burst={burst}
+            box={box}
+          />
+        )}
+      </Overlay>
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  layer: { pointerEvents: 'none' },
+  overlay: { pointerEvents: 'none' },
 });

@@ -30,7 +30,7 @@ interface AnimationPoolOptions<Parameters> {
 }
 
 /** From this progress on, an animation has faded enough to be restarted unnoticed. */
-export const REUSABLE_PROGRESS = 0.8;
+const REUSABLE_PROGRESS = 0.8;
 
 export function useAnimationPool<Parameters>({
   slotCount,
@@ -82,6 +82,15 @@ export function startAnimation<Parameters>(
   oldestSlot.parameters.set(parameters);
   oldestSlot.progress.set(0);
   oldestSlot.progress.set(createProgressAnimation(durationMs));
+}
+
+/** Time since the latest start, at most `durationMs`. */
+export function getLatestElapsedMs<Parameters>({
+  slots,
+  durationMs,
+}: AnimationPool<Parameters>): number {
+  'worklet';
+  return Math.min(...slots.map(({ progress }) => progress.get())) * durationMs;
 }
 
 /**

@@ -12,8 +12,8 @@ const MIN_PALETTE_LENGTH = 3;
 const MAX_PALETTE_LENGTH = 6;
 /** Gold, for a design that has only greys. */
 const NEUTRAL_DESIGN_COLOR = '#FFB02E';
-/** Yellows and greens are darkened to this perceived brightness, to show on light scenes. */
-const MAX_BRIGHTNESS = 0.72;
+/** Yellows and greens are darkened and desaturated above this perceived brightness, where they glare. */
+const MAX_BRIGHTNESS = 0.64;
 
 function hasHue(color: string): boolean {
   const { r, g, b } = colord(color).toRgb();
@@ -23,7 +23,11 @@ function hasHue(color: string): boolean {
 /** A saturated mid-tone of `hue`, visible on light and dark scenes. */
 function createVividColor(hue: number): string {
   const color = colord({ h: hue, s: 95, l: 64 });
-  return color.darken(Math.max(0, color.brightness() - MAX_BRIGHTNESS)).toHex();
+  const excessBrightness = Math.max(0, color.brightness() - MAX_BRIGHTNESS);
+  return color
+    .darken(excessBrightness / 2)
+    .desaturate(Math.min(0.2, excessBrightness * 2))
+    .toHex();
 }
 
 /** Returns 3 to 6 vivid colours with the hues of the design's LED and caps. */

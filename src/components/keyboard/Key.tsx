@@ -21,6 +21,20 @@ interface KeyProps extends CapFaceProps {
 const PRESSED_SHRINK = 0.07;
 const PRESSED_SHADE_OPACITY = 0.2;
 
+/** Shrinking towards the base reads as sinking into the plate. */
+export const CAP_TRANSFORM_ORIGIN = '50% 75%';
+
+export function getCapTransform(
+  progress: number,
+  travel: number,
+): [{ translateY: number }, { scale: number }] {
+  'worklet';
+  return [
+    { translateY: progress * travel },
+    { scale: 1 - progress * PRESSED_SHRINK },
+  ];
+}
+
 /** Style of a view that covers exactly the top face of a cap. */
 export function createCapTopStyle(
   { top }: CapShape,
@@ -51,10 +65,7 @@ export const Key = memo(function KeyView({
     opacity: 1 - Math.max(0, progress.get()),
   }));
   const capStyle = useAnimatedStyle(() => ({
-    transform: [
-      { translateY: progress.get() * travel },
-      { scale: 1 - progress.get() * PRESSED_SHRINK },
-    ],
+    transform: getCapTransform(progress.get(), travel),
   }));
   const shadeStyle = useAnimatedStyle(() => ({
     opacity: Math.max(0, progress.get()) * PRESSED_SHADE_OPACITY,
@@ -76,7 +87,6 @@ export const Key = memo(function KeyView({
 
 const styles = StyleSheet.create({
   key: { pointerEvents: 'none' },
-  // Shrinking towards the base reads as sinking into the plate.
-  cap: { flex: 1, transformOrigin: '50% 75%' },
+  cap: { flex: 1, transformOrigin: CAP_TRANSFORM_ORIGIN },
   shade: { backgroundColor: '#1D0F33' },
 });

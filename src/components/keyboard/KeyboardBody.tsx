@@ -7,13 +7,13 @@ import { EMPTY_LEGEND } from '../../domain/legend';
 import type { TrackedPointer } from '../../domain/pointerTracker';
 import { keyboardStrings } from '../../localization/keyboard';
 import { KeyboardEffects } from '../effects/KeyboardEffects';
+import { LedLayer } from '../effects/led/LedLayer';
 import { createCapShape } from './artwork/capShape';
 import { createCapTopStyle, Key } from './Key';
 import type { KeyboardAppearance } from './keyboardAppearance';
 import { KeyboardCase } from './KeyboardCase';
 import { KeyCell } from './KeyCell';
 import type { KeyMotion } from './keyMotion';
-import { StaticLedLayer } from './StaticLedLayer';
 import { useKeyInput, type KeyCallbacks } from './useKeyInput';
 
 export interface KeyOverlayGeometry {
@@ -113,7 +113,7 @@ export function KeyboardBody({
             size={design.size}
             width={width}
           />
-          <StaticLedLayer led={design.led} layout={layout} />
+          <LedLayer led={design.led} layout={layout} motion={motion} />
           {design.capColors.map(renderKey)}
         </KeyboardEffects>
       </View>

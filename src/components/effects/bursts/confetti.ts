@@ -11,26 +11,32 @@ import {
 } from './particle';
 import { createViewSprite } from './sprites';
 
+/** Mixed into the design's colours, which alone would vanish against the caps. */
+const ACCENT_COLORS = ['#FFC53D', '#FFFFFF', '#FF5C8A'];
+
 function createSprite({
   palette,
   slotIndex,
   particleIndex,
   scale,
 }: SpriteOptions): Sprite {
-  const backgroundColor = getPaletteColor(palette, slotIndex + particleIndex);
+  const backgroundColor = getPaletteColor(
+    [...palette, ...ACCENT_COLORS],
+    slotIndex + particleIndex,
+  );
   switch (particleIndex % 5) {
     case 0:
-      return createViewSprite(9 * scale, 9 * scale, {
+      return createViewSprite(11 * scale, 11 * scale, {
         backgroundColor,
-        borderRadius: 4.5 * scale,
+        borderRadius: 5.5 * scale,
       });
     case 1:
-      return createViewSprite(22 * scale, 5 * scale, {
+      return createViewSprite(26 * scale, 6 * scale, {
         backgroundColor,
-        borderRadius: 2.5 * scale,
+        borderRadius: 3 * scale,
       });
     default:
-      return createViewSprite(9 * scale, 14 * scale, {
+      return createViewSprite(11 * scale, 17 * scale, {
         backgroundColor,
         borderRadius: 1.5 * scale,
       });
@@ -51,7 +57,7 @@ function getPose({
   const flight = computeFlight(
     {
       angle,
-      speed: sampleRange(seed, 1, 520, 1400),
+      speed: sampleRange(seed, 1, 600, 1500),
       gravity: sampleRange(seed, 2, 560, 860),
       drag: 4.4,
     },
@@ -67,15 +73,15 @@ function getPose({
     rotation: seed + seconds * sampleRange(seed, 5, -7, 7),
     scaleX: 1,
     // A flat piece that tumbles about its x-axis projects to a cosine.
-    scaleY: Math.cos(seconds * sampleRange(seed, 6, 8, 17)),
+    scaleY: Math.abs(Math.cos(seconds * sampleRange(seed, 6, 7, 14))),
     opacity: getEnvelope(progress, 0.01, 0.72),
   };
 }
 
 /** Paper shoots up from the key, stalls and tumbles down. */
 export const confetti: BurstDefinition = {
-  slotCount: 8,
-  particleCount: 16,
+  slotCount: 7,
+  particleCount: 18,
   durationMs: 1600,
   createSprite,
   getPose,

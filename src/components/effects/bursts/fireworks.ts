@@ -40,7 +40,7 @@ function createSprite({
     return createStreakSprite(90 * scale, 4 * scale, shellColor);
   }
   return particleIndex < OUTER_STAR_COUNT
-    ? createStreakSprite(46 * scale, 4.5 * scale, shellColor)
+    ? createStreakSprite(38 * scale, 5 * scale, shellColor)
     : createStreakSprite(
         30 * scale,
         4 * scale,
@@ -92,8 +92,8 @@ function getStarPose({
     {
       angle: (TURN * particleIndex) / ringCount + emission.seed,
       speed:
-        shellSpeed * (isOuter ? 1 : 0.55) * sampleRange(seed, 0, 0.9, 1.06),
-      gravity: 210,
+        shellSpeed * (isOuter ? 1 : 0.55) * sampleRange(seed, 0, 0.84, 1.08),
+      gravity: 280,
       drag: 4.6,
     },
     Math.max(0, seconds - ASCENT_SECONDS),
@@ -104,11 +104,11 @@ function getStarPose({
     x: emission.target.x + flight.x,
     y: emission.target.y + flight.y,
     rotation: flight.heading,
-    scaleX: growth * Math.min(1, 0.2 + flight.speed / 260),
+    scaleX: growth * Math.min(1, 0.26 + flight.speed / 300),
     scaleY: 1 - 0.3 * progress,
     opacity:
       growth *
-      (1 - smoothStep(progress, 0.6, 1)) *
+      (1 - smoothStep(progress, 0.66, 1)) *
       (1 - 0.7 * flicker * smoothStep(progress, 0.45, 0.7)),
   };
 }

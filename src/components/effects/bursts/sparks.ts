@@ -22,10 +22,10 @@ function createSprite({
   scale,
 }: SpriteOptions): Sprite {
   if (particleIndex === FLASH_INDEX) {
-    return createFlashSprite(110 * scale, EMBER_COLOR);
+    return createFlashSprite(150 * scale, EMBER_COLOR);
   }
   const color = particleIndex % 3 === 0 ? palette[0] : EMBER_COLOR;
-  return createStreakSprite(52 * scale, 3.5 * scale, color);
+  return createStreakSprite(64 * scale, 4.5 * scale, color);
 }
 
 function getFlashPose({ seconds }: ParticleState): ParticlePose {
@@ -55,14 +55,14 @@ function getSparkPose({
     sampleRange(emission.seed, 11, -0.4, 0.4) +
     sampleRange(seed, 1, -1.15, 1.15);
   const flight = computeFlight(
-    { angle, speed: sampleRange(seed, 2, 380, 1150), gravity: 1900, drag: 2.4 },
+    { angle, speed: sampleRange(seed, 2, 480, 1350), gravity: 1900, drag: 2.4 },
     seconds,
   );
   return {
     x: Math.cos(angle) * emission.radius * 0.5 + flight.x,
     y: Math.sin(angle) * emission.radius * 0.5 + flight.y,
     rotation: flight.heading,
-    scaleX: Math.min(1, 0.1 + flight.speed / 650),
+    scaleX: Math.min(1, 0.16 + flight.speed / 650),
     scaleY: 1 - 0.4 * life,
     opacity: getEnvelope(life, 0.02, 0.65),
   };
@@ -79,7 +79,7 @@ function getPose(state: ParticleState): ParticlePose {
 export const sparks: BurstDefinition = {
   slotCount: 6,
   particleCount: SPARK_COUNT + 1,
-  durationMs: 800,
+  durationMs: 850,
   createSprite,
   getPose,
 };

@@ -22,13 +22,13 @@ export function createStreakSprite(
 ): Sprite {
   return createViewSprite(length, thickness, {
     borderRadius: thickness / 2,
-    backgroundImage: `linear-gradient(90deg, ${color}00 0%, ${color} 55%, ${color} 78%, ${lightenColor(color, 0.28)} 100%)`,
+    backgroundImage: `linear-gradient(90deg, ${color}00 0%, ${color} 50%, ${lightenColor(color, 0.1)} 75%, ${lightenColor(color, 0.34)} 100%)`,
   });
 }
 
 /** A disc of light with a white centre. */
 export function createFlashSprite(size: number, color: string): Sprite {
   return createViewSprite(size, size, {
-    backgroundImage: `radial-gradient(circle closest-side at 50% 50%, #FFFFFF 0%, ${color}B3 22%, ${color}38 55%, ${color}00 100%)`,
+    backgroundImage: `radial-gradient(circle closest-side at 50% 50%, #FFFFFF 0%, ${lightenColor(color, 0.2)} 12%, ${color}A6 30%, ${color}33 62%, ${color}00 100%)`,
   });
 }

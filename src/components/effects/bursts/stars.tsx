@@ -16,7 +16,7 @@ import type {
   SpriteOptions,
 } from './particle';
 
-const STAR_COUNT = 10;
+const STAR_COUNT = 12;
 const GOLD = '#FFBE1A';
 const FIVE_POINT_PATH =
   'M0-10L2.9-4L9.5-3.1L4.8 1.5L5.9 8.1L0 5L-5.9 8.1L-4.8 1.5L-9.5-3.1L-2.9-4Z';
@@ -33,7 +33,7 @@ function createSprite({
   const color = isGold
     ? GOLD
     : getPaletteColor(palette, slotIndex + particleIndex);
-  const size = (isGold ? 34 : 28) * scale;
+  const size = (isGold ? 42 : 36) * scale;
   const element = (
     <Svg width={size} height={size} viewBox="-12 -12 24 24">
       <Path
@@ -63,8 +63,8 @@ function getPose({
     emission.seed +
     spinDirection * 1.1 * easeOut(life);
   const distance =
-    emission.radius * 0.6 +
-    sampleRange(seed, 1, 65, 150) * (1 - Math.exp(-5.5 * seconds));
+    emission.radius * 0.4 +
+    sampleRange(seed, 1, 55, 135) * (1 - Math.exp(-5.5 * seconds));
   const twinkle =
     1 - 0.4 * smoothStep(life, 0.2, 0.5) * Math.sin(seconds * 11 + seed) ** 2;
   const size =
