@@ -22,7 +22,7 @@ interface SessionControlsProps {
   session: TypingSession;
 }
 
-const RING_SIZE = 76;
+const RING_SIZE = 64;
 
 export function SessionControls({
   session,
@@ -88,7 +88,7 @@ export function SessionControls({
             {status === 'starting' ? (
               <ActivityIndicator aria-hidden color={colors.primary} />
             ) : (
-              <Icon name={isPaused ? 'play' : 'pause'} size={34} />
+              <Icon name={isPaused ? 'play' : 'pause'} size={30} />
             )}
           </ProgressRing>
         </Touchable>
@@ -98,6 +98,11 @@ export function SessionControls({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
-  time: { flex: 1 },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: spacing.sm,
+  },
+  time: { flexGrow: 1 },
 });

@@ -7,11 +7,16 @@ import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { sessionStrings } from '../../localization/session';
 import { spacing } from '../../styles/tokens';
 
-/** The thumbnail follows the window's height, which leaves room for the choices on a short window. */
-const THUMBNAIL_HEIGHT_RATIO = 0.15;
+/** Shares of the window, which leave room for the text beside the thumbnail and the choices below it. */
+const MAX_THUMBNAIL_WIDTH_RATIO = 0.32;
+const MAX_THUMBNAIL_HEIGHT_RATIO = 0.15;
 
 export function SessionIntroduction(): ReactElement {
-  const size = Math.round(useWindowLayout().height * THUMBNAIL_HEIGHT_RATIO);
+  const { width, height } = useWindowLayout();
+  const size = Math.min(
+    width * MAX_THUMBNAIL_WIDTH_RATIO,
+    height * MAX_THUMBNAIL_HEIGHT_RATIO,
+  );
   return (
     <View style={styles.row}>
       <KeyboardThumbnail design={SESSION_DESIGN} width={size} height={size} />
