@@ -2,8 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { renderApp } from '../../../testing/renderApp';
 import { createTestServices } from '../../../testing/testServices';
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
+jest.useFakeTimers();
 
 const pressElement = testID => fireEvent.press(screen.getByTestId(testID));
 
