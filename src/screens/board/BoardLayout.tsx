@@ -8,9 +8,11 @@ import { ScreenStatusBar } from '../../components/controls/ScreenStatusBar';
 import type { Design } from '../../domain/design';
 import { useScreenPadding } from '../../hooks/useScreenPadding';
 import { useWindowLayout } from '../../hooks/useWindowLayout';
+import { designStrings } from '../../localization/design';
 import { spacing } from '../../styles/tokens';
 import { BoardActions } from './BoardActions';
 import { TapCount } from './TapCount';
+import { TextPanel } from './TextPanel';
 
 interface BoardLayoutProps {
   design: Design;
@@ -47,9 +49,14 @@ export function BoardLayout({
         <View style={[styles.leadingColumn, { width: columnWidth }]}>
           <ScreenStatusBar />
           <BackButton isOverScene />
-          <AppText variant="title" role="heading" numberOfLines={3}>
-            {design.name}
-          </AppText>
+          <TextPanel>
+            <AppText variant="heading" role="heading" numberOfLines={3}>
+              {design.name}
+            </AppText>
+            <AppText variant="smallLabel">
+              {designStrings.formatSummary(design)}
+            </AppText>
+          </TextPanel>
         </View>
       ) : (
         <ScreenHeader title={design.name} isOverScene>
@@ -77,7 +84,7 @@ const styles = StyleSheet.create({
   layout: { flex: 1 },
   row: { flexDirection: 'row' },
   stage: { flex: 1 },
-  leadingColumn: { alignItems: 'flex-start', gap: spacing.md },
+  leadingColumn: { alignItems: 'flex-start', justifyContent: 'space-between' },
   trailingColumn: { alignItems: 'flex-end', justifyContent: 'space-between' },
   footer: { alignItems: 'center', paddingTop: spacing.lg },
 });

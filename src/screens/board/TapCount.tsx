@@ -1,12 +1,11 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { AppText } from '../../components/controls/AppText';
 import { useRuntime } from '../../hooks/useRuntime';
 import { boardStrings } from '../../localization/board';
 import { formatCount } from '../../localization/format';
-import { createThemedStyles } from '../../styles/theme';
-import { radii, spacing } from '../../styles/tokens';
+import { TextPanel } from './TextPanel';
 
 interface TapCountProps {
   /** Selects the smaller type, for a side column or a short window. */
@@ -15,17 +14,16 @@ interface TapCountProps {
 
 /** Today's taps. It is the only component that renders on a press. */
 export function TapCount({ isCompact }: TapCountProps): ReactElement {
-  const styles = useStyles();
   const todayTaps = useStore(
     useRuntime().tapCounter.liveStore,
     totals => totals.todayTaps,
   );
   return (
-    <View
+    <TextPanel
       accessible
       role="group"
       aria-label={boardStrings.formatTapsToday(todayTaps)}
-      style={[styles.plate, !isCompact && styles.largePlate]}
+      style={[styles.panel, !isCompact && styles.largePanel]}
     >
       <AppText
         variant={isCompact ? 'number' : 'display'}
@@ -36,19 +34,12 @@ export function TapCount({ isCompact }: TapCountProps): ReactElement {
       <AppText variant="smallLabel">
         {boardStrings.formatTapUnit(todayTaps)}
       </AppText>
-    </View>
+    </TextPanel>
   );
 }
 
-const useStyles = createThemedStyles(colors => ({
-  plate: {
-    alignItems: 'center',
-    paddingTop: spacing.sm,
-    paddingBottom: spacing.md,
-    paddingHorizontal: spacing.lg,
-    borderRadius: radii.lg,
-    backgroundColor: colors.overlay,
-  },
-  // Fits four digits, so the plate does not resize during ordinary tapping.
-  largePlate: { minWidth: 168 },
-}));
+const styles = StyleSheet.create({
+  panel: { alignItems: 'center' },
+  // Fits four digits, so the panel does not resize during ordinary tapping.
+  largePanel: { minWidth: 168 },
+});
