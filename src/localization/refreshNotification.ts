@@ -5,10 +5,9 @@ export const refreshNotificationStrings = {
   action: 'Start refresh',
   sectionTitle: 'Notifications',
   settingTitle: 'Refresh shortcut',
-  persistentDescription:
-    'Keeps a silent notification in the shade that starts a refresh.',
+  persistentDescription: 'A silent notification that stays in the shade.',
   transientDescription:
-    'Puts a silent notification in Notification Centre. If you clear it, it comes back when you next open Thocket.',
+    'A silent notification, posted each time you open Thocket.',
   denied:
     'Notifications are off for Thocket. Allow them in your phone’s settings to use the shortcut.',
   failed: 'Couldn’t update the shortcut. Try the switch again.',

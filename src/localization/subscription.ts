@@ -5,14 +5,15 @@ export const subscriptionStrings = {
   title: 'Remove ads',
   description: 'No banners anywhere. Every design and sound stays free.',
   activeTitle: 'Ads removed',
-  activeDescription: 'Your subscription is active. Thank you!',
+  activeDescription: 'Your subscription is active.',
   loadingOffer: 'Checking the price',
+  purchasing: 'Waiting for the store',
   offerError:
     'Couldn’t reach the store, so ads stay for now. Check your connection and try again.',
   restore: 'Restore purchase',
   manage: 'Manage subscription',
   terms:
-    'Renews automatically until you cancel it in your store account, at least a day before it renews.',
+    'Renews automatically. Cancel in your store account at least a day before renewal.',
   linkError:
     'Couldn’t open the store. Open your subscriptions from the store app.',
   formatSubscribe: (
@@ -24,7 +25,7 @@ export const subscriptionStrings = {
       ? `Subscribe for ${displayPrice} a ${periodUnit}`
       : `Subscribe for ${displayPrice} every ${formatQuantity(periodCount, periodUnit)}`,
   purchaseResults: {
-    active: 'You’re subscribed. Enjoy the quiet.',
+    active: 'Thank you for subscribing!',
     pending:
       'Your purchase is waiting for approval. Ads go as soon as the store confirms it.',
     cancelled: 'Purchase cancelled. You haven’t been charged.',

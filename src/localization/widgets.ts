@@ -1,11 +1,10 @@
-import { formatQuantity } from './format';
+import { boardStrings } from './board';
 
 export const widgetStrings = {
   playHint: 'Tap to play',
-  formatTapCaption: (tapCount: number): string =>
-    tapCount === 1 ? 'tap today' : 'taps today',
+  formatTapCaption: boardStrings.formatTapUnit,
   formatRefreshLabel: (tapCount: number): string =>
-    `${formatQuantity(tapCount, 'tap')} today. Start a 30-second refresh.`,
+    `${boardStrings.formatTapsToday(tapCount)}. Start a 30-second refresh.`,
   formatBoardLabel: (tapCount: number, designName: string): string =>
-    `${formatQuantity(tapCount, 'tap')} today. Open ${designName}.`,
+    `${boardStrings.formatTapsToday(tapCount)}. Open ${designName}.`,
 };

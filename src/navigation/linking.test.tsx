@@ -146,3 +146,29 @@ test('Back from a warm link returns to Home', async () => {
 
   expect(listStack()).toEqual(['home']);
 });
+
+test('a link waits for the answer about unsaved changes in Studio', async () => {
+  await renderApp(services, 'studio/big_escape');
+  await fireEvent.press(screen.getByTestId('studio-material-tab'));
+  await fireEvent.press(screen.getByTestId('studio-material-option-jelly'));
+
+  await sendLink(REFRESH_LINK);
+  expect(listStack()).toEqual(['home', 'studio']);
+  await fireEvent.press(screen.getByTestId('studio-unsaved-dialog-save'));
+  await advanceTime();
+
+  expect(listStack()).toEqual(['home', 'refresh']);
+});
+
+test('a link during a session asks before ending it', async () => {
+  await renderApp(services, 'session');
+  await fireEvent.press(screen.getByTestId('session-start-button'));
+  await advanceTime();
+
+  await sendLink(REFRESH_LINK);
+  expect(listStack()).toEqual(['home', 'session']);
+  await fireEvent.press(screen.getByTestId('session-leave-dialog-confirm'));
+  await advanceTime();
+
+  expect(listStack()).toEqual(['home', 'refresh']);
+});

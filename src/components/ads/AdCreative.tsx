@@ -1,6 +1,7 @@
 import { CommonActions, useNavigation } from '@react-navigation/native';
+import { colord } from 'colord';
 import { type ReactElement, useContext } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { getScene } from '../../data/scenes';
 import { adStrings } from '../../localization/ads';
 import type { BannerAd } from '../../services/ads';
@@ -21,12 +22,24 @@ interface AdCreativeProps {
   ad: BannerAd;
 }
 
+/** The scene fades to its base colour behind the text, which keeps the text's contrast. */
+function AdBackground({ sceneId }: { sceneId: string | null }): ReactElement {
+  const baseColor = colord(getScene(sceneId).baseColor);
+  const backgroundImage = `linear-gradient(to right, ${baseColor.alpha(0.6).toRgbString()} 55%, ${baseColor.alpha(0).toRgbString()})`;
+  return (
+    <>
+      <SceneBackground sceneId={sceneId} />
+      <View style={[StyleSheet.absoluteFill, { backgroundImage }]} />
+    </>
+  );
+}
+
 function AdContent({ ad }: AdCreativeProps): ReactElement {
   const styles = useStyles();
   const { title, message, artwork } = ad;
   return (
     <View style={styles.content}>
-      {artwork && <SceneBackground sceneId={artwork.sceneId} />}
+      {artwork && <AdBackground sceneId={artwork.sceneId} />}
       <View style={styles.text}>
         <View style={styles.titleRow}>
           <AppText {...LINE_PROPS} variant="smallLabel" style={styles.badge}>

@@ -8,7 +8,10 @@ import { RowContent } from '../../components/controls/RowContent';
 import { useRuntime } from '../../hooks/useRuntime';
 import { commonStrings } from '../../localization/common';
 import { subscriptionStrings as strings } from '../../localization/subscription';
-import type { BillingOutcome } from '../../stores/subscriptionStore';
+import type {
+  BillingOutcome,
+  OfferState,
+} from '../../stores/subscriptionStore';
 import { SettingsSection } from './SettingsSection';
 
 const RESULT_TONES = {
@@ -23,6 +26,16 @@ function getOutcomeMessage({ operation, result }: BillingOutcome): string {
   return operation === 'purchase'
     ? strings.purchaseResults[result]
     : strings.restoreResults[result];
+}
+
+function getSubscribeLabel(offer: OfferState, isPurchasing: boolean): string {
+  if (offer.status !== 'ready') {
+    return strings.loadingOffer;
+  }
+  const { count, unit } = offer.period;
+  return isPurchasing
+    ? strings.purchasing
+    : strings.formatSubscribe(offer.displayPrice, count, unit);
 }
 
 function OfferActions(): ReactElement {
@@ -45,20 +58,12 @@ function OfferActions(): ReactElement {
       </>
     );
   }
-  const isLoading = offer.status === 'loading';
+  const isPurchasing = runningOperation === 'purchase';
   return (
     <>
       <Button
-        label={
-          isLoading
-            ? strings.loadingOffer
-            : strings.formatSubscribe(
-                offer.displayPrice,
-                offer.period.count,
-                offer.period.unit,
-              )
-        }
-        isBusy={isLoading || runningOperation === 'purchase'}
+        label={getSubscribeLabel(offer, isPurchasing)}
+        isBusy={offer.status === 'loading' || isPurchasing}
         isDisabled={runningOperation !== null}
         onPress={() => subscription.runOperation('purchase')}
         testID="settings-subscribe-button"
