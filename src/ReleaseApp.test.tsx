@@ -43,6 +43,9 @@ jest.mock('react-native-fs', () => ({ exists: async () => false }));
 jest.mock('react-native-haptic-feedback', () => ({}));
 jest.mock('react-native-share', () => ({}));
 
+// Each test loads the whole app again, and the first one also compiles it.
+jest.setTimeout(120_000);
+
 function importEntry(os, entryPath = '../index') {
   const androidWidget = createAndroidWidgetModule();
   const platform = resetNativePlatform(os, {
