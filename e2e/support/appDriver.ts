@@ -1,4 +1,4 @@
-import type { CDPSession, Locator, Page } from '@playwright/test';
+import { type CDPSession, expect, type Locator, type Page } from '@playwright/test';
 import type { LaunchOptions } from '../../dev/preview/automation';
 import type { SwitchValues } from '../../dev/switches';
 
@@ -45,6 +45,16 @@ export class AppDriver {
 
   async tapElement(testId: string): Promise<void> {
     await this.getElement(testId).tap();
+  }
+
+  /** Scrolls a virtualised list by one window at a time until it mounts the element. */
+  async scrollUntilVisible(listTestId: string, testId: string): Promise<void> {
+    await expect(async () => {
+      await this.getElement(listTestId).evaluate(list => {
+        list.scrollTop += list.clientHeight;
+      });
+      await this.getElement(testId).waitFor({ timeout: 500 });
+    }).toPass({ intervals: [0], timeout: 60_000 });
   }
 
   async getCenter(testId: string): Promise<Point> {
