@@ -1,6 +1,8 @@
 import { expect, test } from './support/test';
 
-test('a fresh install shows six picks, no favourites and 0 taps', async ({ app }) => {
+test('a fresh install shows six picks, no favourites and 0 taps', async ({
+  app,
+}) => {
   await app.launch('/');
 
   await expect(app.getElement(/^home-pick-card-/)).toHaveCount(6);
@@ -8,7 +10,9 @@ test('a fresh install shows six picks, no favourites and 0 taps', async ({ app }
   await expect(app.getElement('home-tap-count')).toHaveText('0');
 });
 
-test('a design starred in the Gallery opens from Home in one tap', async ({ app }) => {
+test('a design starred in the Gallery opens from Home in one tap', async ({
+  app,
+}) => {
   await app.launch('/gallery');
   await app.tapElement('design-star-big_escape');
   await app.tapElement('header-back-button');
@@ -18,14 +22,18 @@ test('a design starred in the Gallery opens from Home in one tap', async ({ app 
   await expect(app.getElement('board-screen')).toContainText('Big Escape');
 });
 
-test('Home shows the taps and the design of the Board just left', async ({ app }) => {
+test('Home shows the taps and the design of the Board just left', async ({
+  app,
+}) => {
   await app.launch('/board/night_drive');
   await app.tapKey('board-key-0');
 
   await app.tapElement('header-back-button');
 
   await expect(app.getElement('home-tap-count')).toHaveText('1');
-  await expect(app.getElement('home-recent-card-0')).toContainText('Night Drive');
+  await expect(app.getElement('home-recent-card-0')).toContainText(
+    'Night Drive',
+  );
 });
 
 test('the picks change at midnight while Home is open', async ({ app }) => {
@@ -38,7 +46,16 @@ test('the picks change at midnight while Home is open', async ({ app }) => {
   await expect(picks).not.toHaveText(previousTexts);
 });
 
-for (const section of ['gallery', 'studio', 'session', 'play', 'lab', 'game', 'records', 'ranking']) {
+for (const section of [
+  'gallery',
+  'studio',
+  'session',
+  'play',
+  'lab',
+  'game',
+  'records',
+  'ranking',
+]) {
   test(`Home links to ${section}`, async ({ app }) => {
     await app.launch('/');
 

@@ -1,6 +1,9 @@
 import { expect, test } from './support/test';
 
-test('Refresh counts down 30 s with no score, then shows the done screen', async ({ app, page }) => {
+test('Refresh counts down 30 s with no score, then shows the done screen', async ({
+  app,
+  page,
+}) => {
   await page.clock.install();
   await app.launch('/');
   await page.clock.pauseAt(Date.now() + 3_600_000);

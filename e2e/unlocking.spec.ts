@@ -3,7 +3,9 @@ import { expect, test } from './support/test';
 
 const SEED = { dailyTaps: [{ date: TODAY, taps: 999 }] };
 
-test('the 1,000th tap unlocks a design with a 1,000-tap threshold', async ({ app }) => {
+test('the 1,000th tap unlocks a design with a 1,000-tap threshold', async ({
+  app,
+}) => {
   await app.launch('/gallery', { seed: SEED });
   const card = app.getElement('gallery-card-hanami');
   await app.scrollUntilVisible('gallery-grid', 'gallery-card-hanami');

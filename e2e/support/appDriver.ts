@@ -1,4 +1,9 @@
-import { type CDPSession, expect, type Locator, type Page } from '@playwright/test';
+import {
+  type CDPSession,
+  expect,
+  type Locator,
+  type Page,
+} from '@playwright/test';
 import type { LaunchOptions } from '../../dev/preview/automation';
 import type { SwitchValues } from '../../dev/switches';
 

@@ -1,5 +1,11 @@
 /** @jest-environment ./testing/timeZoneEnvironment.js */
-import { getWeekStart, listDates, MONDAY, shiftDate, toDateKey } from './calendar';
+import {
+  getWeekStart,
+  listDates,
+  MONDAY,
+  shiftDate,
+  toDateKey,
+} from './calendar';
 
 test.each([
   ['America/Los_Angeles', '2027-03-09'],
@@ -11,10 +17,26 @@ test.each([
 });
 
 test.each([
-  ['a 23-hour day', 'Europe/London', ['2027-03-27', '2027-03-28', '2027-03-29']],
-  ['a 25-hour day', 'Europe/London', ['2027-10-30', '2027-10-31', '2027-11-01']],
-  ['a day without a midnight', 'America/Santiago', ['2027-09-04', '2027-09-05', '2027-09-06']],
-  ['the end of the year', 'Pacific/Auckland', ['2026-12-30', '2026-12-31', '2027-01-01']],
+  [
+    'a 23-hour day',
+    'Europe/London',
+    ['2027-03-27', '2027-03-28', '2027-03-29'],
+  ],
+  [
+    'a 25-hour day',
+    'Europe/London',
+    ['2027-10-30', '2027-10-31', '2027-11-01'],
+  ],
+  [
+    'a day without a midnight',
+    'America/Santiago',
+    ['2027-09-04', '2027-09-05', '2027-09-06'],
+  ],
+  [
+    'the end of the year',
+    'Pacific/Auckland',
+    ['2026-12-30', '2026-12-31', '2027-01-01'],
+  ],
   ['a leap day', 'UTC', ['2028-02-28', '2028-02-29', '2028-03-01']],
 ])('dates are consecutive across %s', (_, timeZone, expectedDates) => {
   setTimeZone(timeZone);
@@ -27,6 +49,9 @@ test.each([
   [MONDAY, '2026-12-28'],
   [0, '2027-01-03'],
   [6, '2027-01-02'],
-])('a week that starts on weekday %d contains Sunday 3 January from %s', (weekStartsOn, expectedDate) => {
-  expect(getWeekStart('2027-01-03', weekStartsOn)).toBe(expectedDate);
-});
+])(
+  'a week that starts on weekday %d contains Sunday 3 January from %s',
+  (weekStartsOn, expectedDate) => {
+    expect(getWeekStart('2027-01-03', weekStartsOn)).toBe(expectedDate);
+  },
+);

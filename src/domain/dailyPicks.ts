@@ -5,7 +5,7 @@ import { isUnlocked } from './unlocking';
 
 const DAILY_PICK_COUNT = 6;
 
-/** The same `date` always gives the same picks, whatever the order of `catalog`. */
+/** The same `date` always gives the same picks, whatever the order of `catalog`. Locked picks come last. */
 export function getDailyPicks(
   catalog: readonly Design[],
   date: DateKey,
@@ -14,7 +14,9 @@ export function getDailyPicks(
   const sortedCatalog = [...catalog].sort((left, right) =>
     left.id < right.id ? -1 : 1,
   );
-  return shuffleItems(random, sortedCatalog).slice(0, DAILY_PICK_COUNT);
+  return shuffleItems(random, sortedCatalog)
+    .slice(0, DAILY_PICK_COUNT)
+    .sort((left, right) => left.unlockTaps - right.unlockTaps);
 }
 
 /** The first unlocked pick of `date`, or the first unlocked design of `catalog` when every pick is locked. */

@@ -7,7 +7,9 @@ test.each(['A', '한', 'é', '👩‍👩‍👧‍👦', '🇰🇷'])('%s is on
 });
 
 test('a decomposed letter is stored composed', () => {
-  expect(legendSchema.parse({ type: 'letter', value: 'e\u0301' }).value).toBe('\u00e9');
+  expect(legendSchema.parse({ type: 'letter', value: 'e\u0301' }).value).toBe(
+    '\u00e9',
+  );
 });
 
 test.each([

@@ -1,8 +1,18 @@
 import { MONDAY } from './calendar';
-import { countStreakDays, getBestScore, sumMonthTaps, sumWeekTaps } from './statistics';
+import {
+  countStreakDays,
+  getBestScore,
+  sumMonthTaps,
+  sumWeekTaps,
+} from './statistics';
 
 const HISTORY = new Map(
-  Object.entries({ '2027-02-01': 1, '2027-02-28': 10, '2027-03-01': 100, '2027-03-02': 1000 }).map(([date, taps]) => [date, { date, taps }]),
+  Object.entries({
+    '2027-02-01': 1,
+    '2027-02-28': 10,
+    '2027-03-01': 100,
+    '2027-03-02': 1000,
+  }).map(([date, taps]) => [date, { date, taps }]),
 );
 
 const createSession = (date, completed = true) => ({ date, completed });
@@ -20,7 +30,9 @@ test('a short month leaves out the first days of the next', () => {
 });
 
 test('a streak counts each day once, across the end of the year', () => {
-  const sessions = ['2026-12-31', '2027-01-01', '2027-01-01'].map(date => createSession(date));
+  const sessions = ['2026-12-31', '2027-01-01', '2027-01-01'].map(date =>
+    createSession(date),
+  );
 
   expect(countStreakDays(sessions, '2027-01-01')).toBe(2);
 });
@@ -34,11 +46,17 @@ test('a missed day resets the streak to 0', () => {
 });
 
 test('a session that ended early adds no streak day', () => {
-  expect(countStreakDays([createSession('2027-03-10', false)], '2027-03-10')).toBe(0);
+  expect(
+    countStreakDays([createSession('2027-03-10', false)], '2027-03-10'),
+  ).toBe(0);
 });
 
 test('the best score is per grid', () => {
-  const scores = [{ grid: 2, score: 30 }, { grid: 2, score: 41 }, { grid: 3, score: 55 }];
+  const scores = [
+    { grid: 2, score: 30 },
+    { grid: 2, score: 41 },
+    { grid: 3, score: 55 },
+  ];
 
   expect(getBestScore(scores, 2)).toBe(41);
 });

@@ -21,23 +21,39 @@ beforeEach(() => jest.clearAllMocks());
 test('an export is written to the cache and shared without failing on cancel', async () => {
   await createDeviceFiles().shareJsonFile('a.json', '{}');
 
-  expect(RNFS.writeFile).toHaveBeenCalledWith('/cache/exports/a.json', '{}', 'utf8');
-  expect(Share.open).toHaveBeenCalledWith({ url: 'file:///cache/exports/a.json', type: 'application/json', failOnCancel: false });
+  expect(RNFS.writeFile).toHaveBeenCalledWith(
+    '/cache/exports/a.json',
+    '{}',
+    'utf8',
+  );
+  expect(Share.open).toHaveBeenCalledWith({
+    url: 'file:///cache/exports/a.json',
+    type: 'application/json',
+    failOnCancel: false,
+  });
 });
 
 test('a failed write rejects before the share sheet opens', async () => {
   RNFS.writeFile.mockRejectedValueOnce(new Error('ENOSPC'));
 
-  await expect(createDeviceFiles().shareJsonFile('a.json', '{}')).rejects.toThrow('ENOSPC');
+  await expect(
+    createDeviceFiles().shareJsonFile('a.json', '{}'),
+  ).rejects.toThrow('ENOSPC');
   expect(Share.open).not.toHaveBeenCalled();
 });
 
 test('a picked file reports its size and its text', async () => {
-  getDocumentAsync.mockResolvedValue({ canceled: false, assets: [{ uri: 'file:///a.json', size: 12 }] });
+  getDocumentAsync.mockResolvedValue({
+    canceled: false,
+    assets: [{ uri: 'file:///a.json', size: 12 }],
+  });
 
   const file = await createDeviceFiles().pickJsonFile();
 
-  expect([file.byteCount, await file.readText()]).toEqual([12, 'text of file:///a.json']);
+  expect([file.byteCount, await file.readText()]).toEqual([
+    12,
+    'text of file:///a.json',
+  ]);
 });
 
 test('a cancelled pick resolves with null', async () => {

@@ -7,7 +7,10 @@ import { importStrings } from '../localization/dataImport';
 import { readUserData } from '../stores/userStores';
 import { applyImport, exportData, prepareImport } from './dataTransfer';
 
-const SAMPLE = { ...createSampleData(TODAY), settings: { theme: 'dark', volume: 40 } };
+const SAMPLE = {
+  ...createSampleData(TODAY),
+  settings: { theme: 'dark', volume: 40 },
+};
 const [SAMPLE_DESIGN] = SAMPLE.designs;
 
 async function exportSeed(seed = SAMPLE) {
@@ -28,28 +31,49 @@ async function importText(text, seed = {}) {
   return readUserData(runtime);
 }
 
-const editJson = (text, changes) => JSON.stringify({ ...JSON.parse(text), ...changes });
+const editJson = (text, changes) =>
+  JSON.stringify({ ...JSON.parse(text), ...changes });
 
 test.each([
   ['as written', text => text],
   ['with a byte order mark', text => `\uFEFF${text}`],
-  ['indented, with CRLF', text => JSON.stringify(JSON.parse(text), null, 2).replaceAll('\n', '\r\n')],
+  [
+    'indented, with CRLF',
+    text => JSON.stringify(JSON.parse(text), null, 2).replaceAll('\n', '\r\n'),
+  ],
 ])('an export %s imports to the same state', async (_, transformText) => {
   const expectedData = readUserData(createTestRuntime(SAMPLE).runtime);
 
-  expect(await importText(transformText(await exportSeed()))).toEqual(expectedData);
+  expect(await importText(transformText(await exportSeed()))).toEqual(
+    expectedData,
+  );
 });
 
 test('an export holds user data only, without the ranking credential or the subscription', async () => {
-  const { format, version, exportedAt, settings, ...records } = JSON.parse(await exportSeed());
+  const { format, version, exportedAt, settings, ...records } = JSON.parse(
+    await exportSeed(),
+  );
 
-  expect([format, version, exportedAt]).toEqual(['thocket-export', 1, expect.any(String)]);
-  expect(Object.keys(records)).toEqual(['designs', 'favorites', 'recents', 'dailyTaps', 'sessions', 'gameScores']);
+  expect([format, version, exportedAt]).toEqual([
+    'thocket-export',
+    1,
+    expect.any(String),
+  ]);
+  expect(Object.keys(records)).toEqual([
+    'designs',
+    'favorites',
+    'recents',
+    'dailyTaps',
+    'sessions',
+    'gameScores',
+  ]);
   expect(JSON.stringify(settings)).not.toMatch(/playerId|adsRemoved/);
 });
 
 test('an export refers to no photo', async () => {
-  const text = await exportSeed({ designs: [{ ...SAMPLE_DESIGN, scenePhotoUri: 'photo_1.jpg' }] });
+  const text = await exportSeed({
+    designs: [{ ...SAMPLE_DESIGN, scenePhotoUri: 'photo_1.jpg' }],
+  });
 
   expect(JSON.parse(text).designs[0].scenePhotoUri).toBeNull();
 });
@@ -73,7 +97,9 @@ test('importing the same file again would change nothing', async () => {
 test('the preview counts only the taps that the import adds', async () => {
   const text = await exportSeed({ dailyTaps: [{ date: TODAY, taps: 100 }] });
 
-  const { prepared } = await pickText(text, { dailyTaps: [{ date: TODAY, taps: 30 }] });
+  const { prepared } = await pickText(text, {
+    dailyTaps: [{ date: TODAY, taps: 30 }],
+  });
 
   expect(importStrings.listChanges(prepared.plan.summary)).toEqual(['70 taps']);
 });
@@ -86,9 +112,17 @@ test('a day with more taps on the device keeps its count', async () => {
 });
 
 test('a design edited after the export keeps its edit', async () => {
-  const designs = [{ ...SAMPLE_DESIGN, name: 'Edited', updatedAt: '2027-04-01T00:00:00.000Z' }];
+  const designs = [
+    { ...SAMPLE_DESIGN, name: 'Edited', updatedAt: '2027-04-01T00:00:00.000Z' },
+  ];
 
-  expect((await importText(await exportSeed({ designs: [SAMPLE_DESIGN] }), { designs })).designs).toEqual(designs);
+  expect(
+    (
+      await importText(await exportSeed({ designs: [SAMPLE_DESIGN] }), {
+        designs,
+      })
+    ).designs,
+  ).toEqual(designs);
 });
 
 test('an import on a full disk changes nothing', async () => {
@@ -106,9 +140,22 @@ test.each([
   [{ cause: 'wrongFormat' }, () => '{"name":"another app"}'],
   [{ cause: 'wrongFormat' }, () => 'null'],
   [{ cause: 'newerVersion' }, text => editJson(text, { version: 2 })],
-  [{ cause: 'invalidRecord', path: 'dailyTaps.0.taps' }, text => editJson(text, { dailyTaps: [{ date: TODAY, taps: -1 }] })],
-  [{ cause: 'invalidRecord', path: 'designs.0.id' }, text => editJson(text, { designs: [{ ...SAMPLE_DESIGN, id: 'night_drive' }] })],
-  [{ cause: 'invalidRecord', path: 'designs.0.scenePhotoUri' }, text => editJson(text, { designs: [{ ...SAMPLE_DESIGN, scenePhotoUri: '../other.jpg' }] })],
+  [
+    { cause: 'invalidRecord', path: 'dailyTaps.0.taps' },
+    text => editJson(text, { dailyTaps: [{ date: TODAY, taps: -1 }] }),
+  ],
+  [
+    { cause: 'invalidRecord', path: 'designs.0.id' },
+    text =>
+      editJson(text, { designs: [{ ...SAMPLE_DESIGN, id: 'night_drive' }] }),
+  ],
+  [
+    { cause: 'invalidRecord', path: 'designs.0.scenePhotoUri' },
+    text =>
+      editJson(text, {
+        designs: [{ ...SAMPLE_DESIGN, scenePhotoUri: '../other.jpg' }],
+      }),
+  ],
 ])('a bad file is refused with %j', async (expectedError, transformText) => {
   const { prepared } = await pickText(transformText(await exportSeed()));
 
@@ -117,11 +164,16 @@ test.each([
 
 test('an export cut at any point after its format name is reported as truncated', async () => {
   const text = await exportSeed();
-  const lengths = fc.integer({ min: '{"format":"thocket-export"'.length, max: text.length - 1 });
+  const lengths = fc.integer({
+    min: '{"format":"thocket-export"'.length,
+    max: text.length - 1,
+  });
 
   fc.assert(
     fc.property(lengths, length => {
-      expect(parseExport(text.slice(0, length))).toEqual({ error: { cause: 'truncated' } });
+      expect(parseExport(text.slice(0, length))).toEqual({
+        error: { cause: 'truncated' },
+      });
     }),
     { seed: 1 },
   );
@@ -130,17 +182,27 @@ test('an export cut at any point after its format name is reported as truncated'
 test('an oversized file is refused without being read', async () => {
   const { runtime, services } = createTestRuntime();
   const readText = jest.fn();
-  services.files.pickJsonFile = async () => ({ byteCount: MAX_IMPORT_BYTES + 1, readText });
+  services.files.pickJsonFile = async () => ({
+    byteCount: MAX_IMPORT_BYTES + 1,
+    readText,
+  });
 
-  expect(await prepareImport(runtime)).toEqual({ error: { cause: 'tooLarge' } });
+  expect(await prepareImport(runtime)).toEqual({
+    error: { cause: 'tooLarge' },
+  });
   expect(readText).not.toHaveBeenCalled();
 });
 
 test('a file that fails to read is reported as unreadable', async () => {
   const { runtime, services } = createTestRuntime();
-  services.files.pickJsonFile = async () => ({ byteCount: 10, readText: () => Promise.reject(new Error('EIO')) });
+  services.files.pickJsonFile = async () => ({
+    byteCount: 10,
+    readText: () => Promise.reject(new Error('EIO')),
+  });
 
-  expect(await prepareImport(runtime)).toEqual({ error: { cause: 'unreadable' } });
+  expect(await prepareImport(runtime)).toEqual({
+    error: { cause: 'unreadable' },
+  });
 });
 
 test('cancelling the picker is not an error', async () => {

@@ -18,12 +18,17 @@ afterEach(() => {
 });
 
 test('today’s taps return to 0 at midnight while the app is open', () => {
-  const { runtime, services } = startTestRuntime({ dailyTaps: [{ date: TODAY, taps: 7 }] });
+  const { runtime, services } = startTestRuntime({
+    dailyTaps: [{ date: TODAY, taps: 7 }],
+  });
 
   services.clock.setDate(new Date(`${TODAY}T23:59:59.500`));
   jest.advanceTimersByTime(1000);
 
-  expect(runtime.tapCounter.liveStore.getState()).toEqual({ todayTaps: 0, lifetimeTaps: 7 });
+  expect(runtime.tapCounter.liveStore.getState()).toEqual({
+    todayTaps: 0,
+    lifetimeTaps: 7,
+  });
 });
 
 test('going to the background stores pending taps', () => {
@@ -39,17 +44,24 @@ test.each([
   ['2027-03-14T23:00:00', 500],
   ['2027-03-15T00:00:01', 3300],
   ['2027-03-18T09:00:00', 3300],
-])('this week’s taps change the goal from the next Monday: %s gives %d', (dateTime, expectedGoal) => {
-  const { runtime, services } = startTestRuntime({ dailyTaps: [{ date: TODAY, taps: 12_000 }] });
+])(
+  'this week’s taps change the goal from the next Monday: %s gives %d',
+  (dateTime, expectedGoal) => {
+    const { runtime, services } = startTestRuntime({
+      dailyTaps: [{ date: TODAY, taps: 12_000 }],
+    });
 
-  services.clock.setDate(new Date(dateTime));
-  jest.advanceTimersByTime(1000);
+    services.clock.setDate(new Date(dateTime));
+    jest.advanceTimersByTime(1000);
 
-  expect(runtime.settings.get().weeklyGoal).toBe(expectedGoal);
-});
+    expect(runtime.settings.get().weeklyGoal).toBe(expectedGoal);
+  },
+);
 
 test('the tap that reaches a threshold announces the unlock', () => {
-  const { runtime } = startTestRuntime({ dailyTaps: [{ date: TODAY, taps: 998 }] });
+  const { runtime } = startTestRuntime({
+    dailyTaps: [{ date: TODAY, taps: 998 }],
+  });
 
   runtime.tapCounter.addTap();
   expect(runtime.toasts.store.getState()).toBeNull();

@@ -19,7 +19,10 @@ test('a reopened design moves to the front after the clock is set back', () => {
   services.clock.setDate(new Date('2020-01-01T10:00:00'));
   runtime.library.addRecent('night_drive');
 
-  expect(listIds(runtime.library.listRecents())).toEqual(['night_drive', 'big_escape']);
+  expect(listIds(runtime.library.listRecents())).toEqual([
+    'night_drive',
+    'big_escape',
+  ]);
 });
 
 test('saving a catalog design creates a user copy', () => {

@@ -44,13 +44,18 @@ test('taps on either side of midnight keep their own dates', () => {
 });
 
 test('a time zone change back to yesterday continues that day’s count', () => {
-  const { runtime } = createTestRuntime({ dailyTaps: [{ date: '2027-03-09', taps: 40 }] });
+  const { runtime } = createTestRuntime({
+    dailyTaps: [{ date: '2027-03-09', taps: 40 }],
+  });
   runtime.tapCounter.addTap();
 
   setTimeZone('Pacific/Pago_Pago');
   runtime.tapCounter.addTap();
 
-  expect(runtime.tapCounter.liveStore.getState()).toEqual({ todayTaps: 41, lifetimeTaps: 42 });
+  expect(runtime.tapCounter.liveStore.getState()).toEqual({
+    todayTaps: 41,
+    lifetimeTaps: 42,
+  });
 });
 
 test('taps counted on a full disk are stored once there is space', () => {

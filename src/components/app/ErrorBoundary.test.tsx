@@ -11,7 +11,11 @@ test('a render error shows a screen that can retry', async () => {
     }
     return <Text>Recovered</Text>;
   }
-  await render(<ErrorBoundary><Child /></ErrorBoundary>);
+  await render(
+    <ErrorBoundary>
+      <Child />
+    </ErrorBoundary>,
+  );
 
   isFailing = false;
   await fireEvent.press(screen.getByTestId('crash-retry-button'));

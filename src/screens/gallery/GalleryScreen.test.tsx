@@ -10,7 +10,10 @@ async function openGallery(seed) {
   return services;
 }
 
-const listCardIds = () => screen.getAllByTestId(/^gallery-card-/).map(card => card.props.testID.replace('gallery-card-', ''));
+const listCardIds = () =>
+  screen
+    .getAllByTestId(/^gallery-card-/)
+    .map(card => card.props.testID.replace('gallery-card-', ''));
 
 test('the filters combine size and material', async () => {
   await openGallery();
@@ -18,7 +21,9 @@ test('the filters combine size and material', async () => {
   await fireEvent.press(screen.getByTestId('gallery-size-16'));
   await fireEvent.press(screen.getByTestId('gallery-material-pbt'));
 
-  const summaries = listCardIds().map(findCatalogDesign).map(({ size, material }) => `${size} ${material}`);
+  const summaries = listCardIds()
+    .map(findCatalogDesign)
+    .map(({ size, material }) => `${size} ${material}`);
   expect(new Set(summaries)).toEqual(new Set(['16 pbt']));
 });
 
@@ -33,7 +38,9 @@ test('a filter without a match offers to clear it', async () => {
 });
 
 test('a thousand user designs mount only the first rows, newest first', async () => {
-  await openGallery(createSampleData(TODAY, { dayCount: 1, designCount: 1000 }));
+  await openGallery(
+    createSampleData(TODAY, { dayCount: 1, designCount: 1000 }),
+  );
 
   expect(listCardIds()[0]).toBe('sample_999');
   expect(listCardIds().length).toBeLessThan(30);
@@ -61,6 +68,8 @@ test('a locked card explains the lock and does not open', async () => {
 
   await fireEvent.press(screen.getByTestId('gallery-card-brass_works'));
 
-  expect(screen.getByTestId('toast-message')).toHaveTextContent('Brass Works unlocks after 1,900 more taps.');
+  expect(screen.getByTestId('toast-message')).toHaveTextContent(
+    'Brass Works unlocks after 1,900 more taps.',
+  );
   expect(screen.queryByTestId('board-screen')).toBeNull();
 });

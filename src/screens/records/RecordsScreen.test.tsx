@@ -11,7 +11,10 @@ const DAILY_TAPS = [
 
 function openRecords(firstWeekday = 1) {
   const { services } = createTestServices({ dailyTaps: DAILY_TAPS });
-  return renderApp({ ...services, region: { getFirstWeekday: () => firstWeekday } }, 'records');
+  return renderApp(
+    { ...services, region: { getFirstWeekday: () => firstWeekday } },
+    'records',
+  );
 }
 
 test.each([
@@ -22,7 +25,9 @@ test.each([
 ])('the %s total is %s', async (period, expectedText) => {
   await openRecords();
 
-  expect(screen.getByTestId(`records-${period}-total`)).toHaveTextContent(expectedText);
+  expect(screen.getByTestId(`records-${period}-total`)).toHaveTextContent(
+    expectedText,
+  );
 });
 
 test('the week starts on Sunday in a Sunday-start region', async () => {
@@ -42,5 +47,7 @@ test.each([7, 14, 30])('the %d-day range has one bar a day', async dayCount => {
 test('a screen reader reads a bar’s date and taps', async () => {
   await openRecords();
 
-  expect(screen.getByRole('img', { name: 'Sunday 7 March: 300 taps' })).toBeOnTheScreen();
+  expect(
+    screen.getByRole('img', { name: 'Sunday 7 March: 300 taps' }),
+  ).toBeOnTheScreen();
 });

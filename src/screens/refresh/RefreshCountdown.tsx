@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../../components/controls/AppText';
+import type { Design } from '../../domain/design';
 import { REFRESH_DURATION_MS } from '../../domain/refresh';
 import { useCountdown } from '../../hooks/useCountdown';
 import { useIsScreenActive } from '../../hooks/useIsScreenActive';
@@ -8,12 +9,14 @@ import { refreshStrings } from '../../localization/refresh';
 import { RefreshLayout } from './RefreshLayout';
 
 interface RefreshCountdownProps {
+  design: Design;
   onFinish: () => void;
   /** The key. As a child, it does not render when the countdown ticks. */
   children: ReactNode;
 }
 
 export function RefreshCountdown({
+  design,
   onFinish,
   children,
 }: RefreshCountdownProps): ReactElement {
@@ -25,6 +28,7 @@ export function RefreshCountdown({
   const remainingSeconds = Math.ceil(remainingMs / 1000);
   return (
     <RefreshLayout
+      design={design}
       progress={remainingMs / REFRESH_DURATION_MS}
       ringContent={children}
     >

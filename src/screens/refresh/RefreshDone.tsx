@@ -29,6 +29,7 @@ export function RefreshDone({
   );
   return (
     <RefreshLayout
+      design={design}
       progress={1}
       ringContent={
         <KeyboardThumbnail

@@ -3,21 +3,36 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ProgressRing } from '../../components/controls/ProgressRing';
+import { getScene } from '../../data/scenes';
+import type { Design } from '../../domain/design';
+import { type DesignScene, useDesignScene } from '../../hooks/useDesignScene';
 import { useScreenPadding } from '../../hooks/useScreenPadding';
 import { useWindowLayout } from '../../hooks/useWindowLayout';
-import { createThemedStyles, useColors } from '../../styles/theme';
+import { COLORS } from '../../styles/colors';
+import { createThemedStyles } from '../../styles/theme';
 import { radii, spacing } from '../../styles/tokens';
 
 const MAX_RING_SIZE = 560;
-/** The largest square that clears the ring's inner edge, as a share of its diameter. */
-const KEY_SCALE = 0.66;
+/** The key's share of the ring's diameter. The case's rounded corners clear the ring. */
+const KEY_SCALE = 0.7;
 
 interface RefreshLayoutProps {
+  design: Design;
   /** The share of the ring that is drawn, from 0 to 1. */
   progress: number;
   ringContent: ReactNode;
   /** Shown below the ring, or beside it in landscape. */
   children: ReactNode;
+}
+
+/** A deeper shade of a light scene, or the text colour over a dark scene or a photo. */
+function getRingColor(scene: DesignScene): string {
+  return scene.kind === 'preset' && scene.tone === 'light'
+    ? colord(getScene(scene.sceneId).baseColor)
+        .darken(0.28)
+        .desaturate(0.15)
+        .toHex()
+    : COLORS.dark.text;
 }
 
 export function useRingSize(): { ringSize: number; keySize: number } {
@@ -31,12 +46,13 @@ export function useRingSize(): { ringSize: number; keySize: number } {
 
 /** The ring stays in one position through both states, so a last tap never lands on a button. */
 export function RefreshLayout({
+  design,
   progress,
   ringContent,
   children,
 }: RefreshLayoutProps): ReactElement {
   const styles = useStyles();
-  const colors = useColors();
+  const ringColor = getRingColor(useDesignScene(design));
   const { isLandscape } = useWindowLayout();
   const { ringSize, keySize } = useRingSize();
   const padding = {
@@ -50,8 +66,8 @@ export function RefreshLayout({
           progress={progress}
           size={ringSize}
           strokeWidth={10}
-          color={colors.text}
-          trackColor={colord(colors.text).alpha(0.16).toRgbString()}
+          color={ringColor}
+          trackColor={colord(ringColor).alpha(0.22).toRgbString()}
         >
           <View style={{ width: keySize, height: keySize }}>{ringContent}</View>
         </ProgressRing>

@@ -33,7 +33,7 @@ export function RefreshScreen(): ReactElement {
             onClose={() => navigation.goBack()}
           />
         ) : (
-          <RefreshCountdown onFinish={() => setIsDone(true)}>
+          <RefreshCountdown design={design} onFinish={() => setIsDone(true)}>
             <PlayableKeyboard design={design} testArea="refresh" countsTaps />
           </RefreshCountdown>
         )}

@@ -8,7 +8,10 @@ const itemSchema = z.object({ id: z.string(), count: z.number() });
 
 function openItems(storage, onWriteError = jest.fn()) {
   const database = openDatabase(storage, onWriteError);
-  return { database, items: createCollection(database, 'item', itemSchema, item => item.id) };
+  return {
+    database,
+    items: createCollection(database, 'item', itemSchema, item => item.id),
+  };
 }
 
 function createStorage(texts = {}) {
@@ -29,7 +32,10 @@ function failWrites(storage, failingKey) {
   };
 }
 
-const dumpStorage = storage => Object.fromEntries(storage.getAllKeys().map(key => [key, storage.getString(key)]));
+const dumpStorage = storage =>
+  Object.fromEntries(
+    storage.getAllKeys().map(key => [key, storage.getString(key)]),
+  );
 
 const ITEM_A = { 'item/a': '{"id":"a","count":1}' };
 const TWO_ENTRIES = [
@@ -44,23 +50,32 @@ test('a record survives a restart', () => {
   expect(openItems(storage).items.list()).toEqual([{ id: 'a', count: 1 }]);
 });
 
-test.each(['{"id":"b","cou', '{"id":"b","count":"many"}', ''])('the unreadable record %j does not cost the others', text => {
-  const { items } = openItems(createStorage({ ...ITEM_A, 'item/b': text }));
+test.each(['{"id":"b","cou', '{"id":"b","count":"many"}', ''])(
+  'the unreadable record %j does not cost the others',
+  text => {
+    const { items } = openItems(createStorage({ ...ITEM_A, 'item/b': text }));
 
-  expect(items.list()).toEqual([{ id: 'a', count: 1 }]);
-});
+    expect(items.list()).toEqual([{ id: 'a', count: 1 }]);
+  },
+);
 
 test('an unreadable record is set aside before a write replaces it', () => {
   const storage = createStorage({ 'item/a': 'damaged' });
 
   openItems(storage).items.put({ id: 'a', count: 1 });
 
-  expect(dumpStorage(storage)).toEqual({ ...ITEM_A, 'unreadable/item/a/0': 'damaged' });
+  expect(dumpStorage(storage)).toEqual({
+    ...ITEM_A,
+    'unreadable/item/a/0': 'damaged',
+  });
 });
 
 test('a failed write is reported and keeps the previous record', () => {
   const onWriteError = jest.fn();
-  const { items } = openItems(failWrites(createStorage(ITEM_A), 'item/a'), onWriteError);
+  const { items } = openItems(
+    failWrites(createStorage(ITEM_A), 'item/a'),
+    onWriteError,
+  );
 
   expect(items.put({ id: 'a', count: 2 })).toBe(false);
   expect(items.get('a').count).toBe(1);
@@ -70,7 +85,9 @@ test('a failed write is reported and keeps the previous record', () => {
 test('writeAll changes nothing when one write fails', () => {
   const storage = createStorage(ITEM_A);
 
-  expect(openItems(failWrites(storage, 'item/b')).database.writeAll(TWO_ENTRIES)).toBe(false);
+  expect(
+    openItems(failWrites(storage, 'item/b')).database.writeAll(TWO_ENTRIES),
+  ).toBe(false);
   expect(dumpStorage(storage)).toEqual(ITEM_A);
 });
 
@@ -86,7 +103,9 @@ test('a writeAll that the OS interrupts is undone at the next launch', () => {
   };
   openItems(observedStorage).database.writeAll(TWO_ENTRIES);
 
-  expect(openItems(createStorage(textsAtInterruption)).items.list()).toEqual([{ id: 'a', count: 1 }]);
+  expect(openItems(createStorage(textsAtInterruption)).items.list()).toEqual([
+    { id: 'a', count: 1 },
+  ]);
 });
 
 test('clear keeps retained keys only', () => {
@@ -105,6 +124,8 @@ test('only the migrations after the stored version run', () => {
 
   migrateStorage(storage, migrations);
 
-  expect(migrations.map(migrate => migrate.mock.calls.length)).toEqual([0, 1, 1]);
+  expect(migrations.map(migrate => migrate.mock.calls.length)).toEqual([
+    0, 1, 1,
+  ]);
   expect(storage.getString('schemaVersion')).toBe('4');
 });
