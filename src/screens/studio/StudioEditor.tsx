@@ -24,7 +24,7 @@ interface StudioEditorProps {
   onNext: () => void;
 }
 
-/** A window under this size, along the axis that the tabs take room from, gets the slimmer tabs. */
+/** A window whose long side is under this size gets tighter gaps and the narrow sidebar. */
 const COMPACT_WINDOW_SIZE = 740;
 
 /** The preview, tabs and panel. Every layout has the same element tree, so rotation keeps all state. */
@@ -33,12 +33,12 @@ export function StudioEditor({
   onOpenMenu,
   onNext,
 }: StudioEditorProps): ReactElement {
-  const { width, height, isLandscape, isWide } = useWindowLayout();
+  const { width, height, isLandscape, isTablet, isWide } = useWindowLayout();
   const padding = useScreenPadding();
   const isTyping = useIsSoftKeyboardVisible();
   const [tab, setTab] = useState(STUDIO_TABS[0]);
   const [selection, setSelection] = useState(INITIAL_SELECTION);
-  const isCompact = (isLandscape ? width : height) < COMPACT_WINDOW_SIZE;
+  const isCompact = Math.max(width, height) < COMPACT_WINDOW_SIZE;
   const gap = isCompact ? spacing.sm : spacing.md;
 
   function listOutlinedKeys(): number[] {
@@ -66,7 +66,7 @@ export function StudioEditor({
         design={design}
         outlinedKeys={listOutlinedKeys()}
         onKeyPress={handleKeyPress}
-        style={isLandscape ? styles.sidePreview : styles.topPreview}
+        style={isLandscape && !isTablet ? styles.narrowPreview : styles.preview}
       >
         {!isTyping && (
           <PreviewToolbar
@@ -89,7 +89,7 @@ export function StudioEditor({
             selectedTab={tab}
             onSelect={setTab}
             isSidebar={isWide}
-            hasInlineLabels={isWide ? !isCompact : isCompact}
+            hasInlineLabels={isTablet || (isLandscape && !isCompact)}
           />
         )}
         <PanelCard key={tab.id} label={studioStrings.tabs[tab.id]}>
@@ -107,8 +107,8 @@ export function StudioEditor({
 const styles = StyleSheet.create({
   body: { flex: 1 },
   sideBySide: { flexDirection: 'row-reverse' },
-  topPreview: { flex: 0.88 },
-  sidePreview: { flex: 0.66 },
+  preview: { flex: 0.85 },
+  narrowPreview: { flex: 0.66 },
   tools: { flex: 1 },
   withSidebar: { flexDirection: 'row' },
   // Above the on-screen keyboard the preview shrinks first, leaving room for a field and its error.

@@ -5,9 +5,9 @@ import { DesignBackground } from '../../components/scenes/DesignBackground';
 import type { DesignContent } from '../../domain/designEdits';
 import { useDesignScene } from '../../hooks/useDesignScene';
 import { studioStrings } from '../../localization/studio';
-import { COLORS } from '../../styles/colors';
 import { ColorSchemeContext } from '../../styles/theme';
 import { radii, spacing } from '../../styles/tokens';
+import { KeyOutline } from './KeyOutline';
 import { useDemoPress } from './useDemoPress';
 
 interface StudioPreviewProps {
@@ -18,6 +18,9 @@ interface StudioPreviewProps {
   children: ReactNode;
   style: StyleProp<ViewStyle>;
 }
+
+/** One shared element, so that an outlined key does not render again when another key changes. */
+const KEY_OUTLINE = <KeyOutline />;
 
 export function StudioPreview({
   design,
@@ -54,17 +57,9 @@ export function StudioPreview({
 
 const styles = StyleSheet.create({
   preview: { borderRadius: radii.lg, overflow: 'hidden' },
-  keyboard: { margin: spacing.sm, marginBottom: spacing.md },
-  // Blue inside white shows on a cap and a plate of any colour.
-  outline: {
-    position: 'absolute',
-    inset: 1,
-    borderRadius: '20%',
-    borderWidth: 2.5,
-    borderColor: COLORS.light.primary,
-    boxShadow: `0 0 0 1.5px ${COLORS.light.card}`,
+  keyboard: {
+    marginHorizontal: '4%',
+    marginTop: spacing.sm,
+    marginBottom: spacing.md,
   },
 });
-
-/** One shared element, so that an outlined key does not render again when another key changes. */
-const KEY_OUTLINE = <View testID="studio-key-outline" style={styles.outline} />;

@@ -64,7 +64,7 @@ export function ColorPanel({
       )}
       {keyIndices.length > 0 && (
         <>
-          <SwatchRow title={strings.colors}>
+          <SwatchRow title={strings.colors} minCellWidth={52}>
             {CAP_COLORS.map(({ name, hex }) => (
               <ColorSwatch
                 key={hex}
@@ -77,7 +77,7 @@ export function ColorPanel({
             ))}
           </SwatchRow>
           {keyIndices.length > 1 && (
-            <SwatchRow title={strings.palettes}>
+            <SwatchRow title={strings.palettes} minCellWidth={88}>
               {PALETTES.map(palette => {
                 const getColor: ColorSource = keyIndex =>
                   getPaletteColor(palette, design.size, keyIndex);

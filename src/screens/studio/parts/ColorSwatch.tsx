@@ -5,7 +5,7 @@ import { Icon } from '../../../components/controls/Icon';
 import { Touchable } from '../../../components/controls/Touchable';
 import { COLORS } from '../../../styles/colors';
 import { createThemedStyles } from '../../../styles/theme';
-import { radii } from '../../../styles/tokens';
+import { MIN_TOUCH_SIZE, radii } from '../../../styles/tokens';
 
 interface ColorSwatchProps {
   label: string;
@@ -42,6 +42,9 @@ export function ColorSwatch({
 
 const useStyles = createThemedStyles(colors => ({
   ring: {
+    alignSelf: 'center',
+    width: MIN_TOUCH_SIZE,
+    height: MIN_TOUCH_SIZE,
     padding: 2,
     borderRadius: radii.round,
     borderWidth: 2,

@@ -1,5 +1,10 @@
 import { Children, type ReactElement, type ReactNode, useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import {
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type ViewStyle,
+} from 'react-native';
 import { spacing } from '../../../styles/tokens';
 
 interface OptionGridProps {
@@ -27,9 +32,10 @@ export function OptionGrid({
     width / (minCellWidth * Math.max(fontScale, 1)),
   );
   const rowCount = Math.ceil(cellCount / Math.max(maxColumnCount, 1));
-  // Rounded down, so that rounding errors never wrap the last column.
-  const cellWidth = Math.floor(width / Math.ceil(cellCount / rowCount));
-  const cellStyle = width > 0 ? { width: cellWidth } : styles.unmeasured;
+  // Slightly under the exact share, so that rounding errors never wrap the last column.
+  const cellPercent = Math.floor(999 / Math.ceil(cellCount / rowCount)) / 10;
+  const cellStyle: ViewStyle =
+    width > 0 ? { width: `${cellPercent}%` } : styles.unmeasured;
 
   return (
     <View

@@ -2,29 +2,29 @@ import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useWindowLayout } from '../../../hooks/useWindowLayout';
 import { spacing } from '../../../styles/tokens';
+import { OptionGrid } from './OptionGrid';
 import { PanelSection } from './PanelSection';
 
 interface SwatchRowProps {
   title: string;
+  /** Applies to the tablet grid. */
+  minCellWidth: number;
   children: ReactNode;
 }
 
-/** A titled row of options that scrolls to the panel's edges on a phone and wraps on a tablet. */
-export function SwatchRow({ title, children }: SwatchRowProps): ReactElement {
+/** Titled options: one row that scrolls to the panel's edges on a phone, a grid on a tablet. */
+export function SwatchRow({
+  title,
+  minCellWidth,
+  children,
+}: SwatchRowProps): ReactElement {
   const { isTablet } = useWindowLayout();
-  const options = (
-    <View
-      role="radiogroup"
-      aria-label={title}
-      style={[styles.row, isTablet ? styles.wrapping : styles.inset]}
-    >
-      {children}
-    </View>
-  );
   return (
     <PanelSection title={title}>
       {isTablet ? (
-        options
+        <OptionGrid label={title} minCellWidth={minCellWidth}>
+          {children}
+        </OptionGrid>
       ) : (
         <ScrollView
           horizontal
@@ -32,7 +32,9 @@ export function SwatchRow({ title, children }: SwatchRowProps): ReactElement {
           keyboardShouldPersistTaps="handled"
           style={styles.scroll}
         >
-          {options}
+          <View role="radiogroup" aria-label={title} style={styles.row}>
+            {children}
+          </View>
         </ScrollView>
       )}
     </PanelSection>
@@ -40,8 +42,6 @@ export function SwatchRow({ title, children }: SwatchRowProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.xs },
-  wrapping: { flexWrap: 'wrap' },
-  inset: { paddingHorizontal: spacing.md },
   scroll: { marginHorizontal: -spacing.md },
+  row: { flexDirection: 'row', gap: spacing.xs, paddingHorizontal: spacing.md },
 });
