@@ -10,6 +10,11 @@ interface ColorWheelProps {
   onChangeEnd: () => void;
 }
 
+interface Drag {
+  startColor: string;
+  latestColor: string;
+}
+
 const WHEEL_SIZE = 148;
 
 export function ColorWheel({
@@ -18,23 +23,24 @@ export function ColorWheel({
   onChangeEnd,
 }: ColorWheelProps): ReactElement {
   // `color` lags behind the finger; passing it back during a drag would pull the thumb backwards.
-  const [dragStartColor, setDragStartColor] = useState<string | null>(null);
+  const [drag, setDrag] = useState<Drag | null>(null);
+  const value = drag?.latestColor === color ? drag.startColor : color;
   return (
     <ColorPicker
-      value={dragStartColor ?? color}
+      value={value}
       thumbSize={28}
       thumbShape="circle"
       boundedThumb
       sliderThickness={MIN_TOUCH_SIZE}
       colorAnnouncementFormat="hex"
       onChangeJS={({ hex }) => {
-        setDragStartColor(startColor => startColor ?? color);
+        setDrag({ startColor: value, latestColor: hex.toUpperCase() });
         onChange(hex);
       }}
       onCompleteJS={({ hex }) => {
         onChange(hex);
         onChangeEnd();
-        setDragStartColor(null);
+        setDrag(null);
       }}
       style={styles.picker}
     >
