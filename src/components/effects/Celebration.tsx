@@ -9,9 +9,11 @@ import { ParticleGroup } from './ParticleGroup';
 
 /** Horizontal distances from the centre, in dp. */
 const ORIGIN_OFFSETS = [-110, 0, 110];
-const SCALE = 0.62;
+/** Far enough below a toast that the confetti peaks around it and stays on the screen. */
+const ORIGIN_Y = 100;
+const SCALE = 0.72;
 
-/** Throws confetti once, on mount, from the bottom centre of its parent. It takes no touches. */
+/** Throws confetti once, on mount, from below its parent. It takes no touches. */
 export function Celebration(): ReactElement {
   const pool = useAnimationPool({
     slotCount: ORIGIN_OFFSETS.length,
@@ -25,7 +27,7 @@ export function Celebration(): ReactElement {
         ...INITIAL_EMISSION,
         seed,
         radius: 120,
-        origin: { x, y: 0 },
+        origin: { x, y: ORIGIN_Y },
       }),
     );
   }, [pool]);

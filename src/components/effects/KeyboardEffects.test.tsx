@@ -37,18 +37,18 @@ async function renderKeyboard(overrides, { isMotionReduced = false } = {}) {
   const { services, switches } = createTestServices();
   const handle = createRef();
   const onRender = jest.fn();
-  await renderComponent(
+  const createElement = fields => (
     <ReducedMotionContext value={isMotionReduced}>
       <Profiler id="keyboard" onRender={onRender}>
         <Keyboard
           ref={handle}
-          design={{ ...PLAIN_DESIGN, ...overrides }}
+          design={{ ...PLAIN_DESIGN, ...fields }}
           testArea="test"
         />
       </Profiler>
-    </ReducedMotionContext>,
-    services,
+    </ReducedMotionContext>
   );
+  await renderComponent(createElement(overrides), services);
   const keyboard = await createKeyboardDriver('test');
   await advanceTime(50);
   const setForeground = isForeground =>
@@ -57,7 +57,14 @@ async function renderKeyboard(overrides, { isMotionReduced = false } = {}) {
         appState: isForeground ? 'foreground' : 'background',
       }),
     );
-  return { keyboard, handle: handle.current, onRender, setForeground };
+  const updateDesign = fields => screen.rerender(createElement(fields));
+  return {
+    keyboard,
+    handle: handle.current,
+    onRender,
+    setForeground,
+    updateDesign,
+  };
 }
 
 function listViews(name) {
@@ -170,6 +177,16 @@ describe('bursts', () => {
 
     expect(countVisibleViews('particle')).toBeGreaterThan(0);
     expect(onRender).not.toHaveBeenCalled();
+  });
+
+  test('selecting a burst does not replay earlier presses', async () => {
+    const { keyboard, updateDesign } = await renderKeyboard({});
+    await keyboard.tapKey(0);
+
+    await updateDesign({ burst: 'confetti' });
+    await advanceTime(150);
+
+    expect(countVisibleViews('particle')).toBe(0);
   });
 
   test.each([true, false])('pressKey honours hasBurst: %s', async hasBurst => {

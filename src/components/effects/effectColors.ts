@@ -25,8 +25,8 @@ function createVividColor(hue: number): string {
   const color = colord({ h: hue, s: 95, l: 64 });
   const excessBrightness = Math.max(0, color.brightness() - MAX_BRIGHTNESS);
   return color
-    .darken(excessBrightness / 2)
-    .desaturate(Math.min(0.2, excessBrightness * 2))
+    .darken(excessBrightness)
+    .desaturate(Math.min(0.3, excessBrightness * 2))
     .toHex();
 }
 

@@ -1,14 +1,16 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import {
   Easing,
   makeMutable,
   ReduceMotion,
   useAnimatedReaction,
+  useSharedValue,
   withSequence,
   withSpring,
   withTiming,
   type SharedValue,
 } from 'react-native-reanimated';
+import { scheduleOnUI } from 'react-native-worklets';
 import { KEYBOARD_SIZES } from '../../domain/design';
 import type { KeyTransition } from '../../domain/pointerTracker';
 
@@ -113,15 +115,22 @@ export function useKeyLogReaction(
   log: SharedValue<KeyLog>,
   onEntry: (keyIndex: number) => void,
 ): void {
+  const handledCount = useSharedValue(0);
+  // The reaction first runs up to a frame after the mount. Entries from that interval still count as new.
+  useEffect(() => {
+    scheduleOnUI(() => {
+      'worklet';
+      handledCount.set(log.get().entryCount);
+    });
+  }, [handledCount, log]);
+
   useAnimatedReaction(
     () => log.get(),
-    (current, previous) => {
-      const newEntryCount =
-        current.entryCount - (previous ?? current).entryCount;
+    ({ entryCount, keyIndices }) => {
+      const newEntryCount = entryCount - handledCount.get();
+      handledCount.set(entryCount);
       if (newEntryCount > 0) {
-        current.keyIndices
-          .slice(-newEntryCount)
-          .forEach(keyIndex => onEntry(keyIndex));
+        keyIndices.slice(-newEntryCount).forEach(keyIndex => onEntry(keyIndex));
       }
     },
   );

@@ -6,7 +6,7 @@ import {
   smoothStep,
   TURN,
 } from '../curves';
-import { getPaletteColor } from '../effectColors';
+import { getPaletteColor, type Palette } from '../effectColors';
 import {
   computeFlight,
   type BurstDefinition,
@@ -25,6 +25,8 @@ const FLASH_INDEX = STAR_COUNT + 1;
 /** Short, so that the explosion still reads as part of the press or the beat. */
 const ASCENT_SECONDS = 0.13;
 const FLASH_SECONDS = 0.4;
+/** A scene often shares the design's hue. These keep a shell visible against it. */
+const ACCENT_COLORS: Palette = ['#FF4D8D', '#FF9A1F', '#8B6BFF'];
 
 function createSprite({
   palette,
@@ -39,13 +41,15 @@ function createSprite({
   if (particleIndex === ROCKET_INDEX) {
     return createStreakSprite(90 * scale, 4 * scale, shellColor);
   }
-  return particleIndex < OUTER_STAR_COUNT
-    ? createStreakSprite(38 * scale, 5 * scale, shellColor)
-    : createStreakSprite(
-        30 * scale,
-        4 * scale,
-        getPaletteColor(palette, slotIndex + 2),
-      );
+  const accentColor = getPaletteColor(ACCENT_COLORS, slotIndex + 1);
+  if (particleIndex >= OUTER_STAR_COUNT) {
+    return createStreakSprite(30 * scale, 4.5 * scale, accentColor);
+  }
+  return createStreakSprite(
+    38 * scale,
+    5 * scale,
+    particleIndex % 3 === 0 ? accentColor : shellColor,
+  );
 }
 
 function getRocketPose({ emission, seconds }: ParticleState): ParticlePose {

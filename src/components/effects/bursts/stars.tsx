@@ -33,7 +33,7 @@ function createSprite({
   const color = isGold
     ? GOLD
     : getPaletteColor(palette, slotIndex + particleIndex);
-  const size = (isGold ? 42 : 36) * scale;
+  const size = (isGold ? 38 : 34) * scale;
   const element = (
     <Svg width={size} height={size} viewBox="-12 -12 24 24">
       <Path
