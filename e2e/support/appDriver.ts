@@ -6,9 +6,9 @@ import {
 } from '@playwright/test';
 import type { LaunchOptions } from '../../dev/preview/automation';
 import type { SwitchValues } from '../../dev/switches';
+import { TODAY } from './today';
 
-/** A Wednesday. Every launch starts on this date unless it names another. */
-export const TODAY = '2027-03-10';
+export { TODAY };
 
 export interface Point {
   x: number;
