@@ -2,7 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Led } from '../../domain/design';
 import type { KeyboardLayout } from '../../domain/keyboardLayout';
-import { createLedGlowStyle } from './ledGlow';
+import { createLedGlowStyle, getLedOpacity } from './ledGlow';
 
 interface StaticLedLayerProps {
   led: Led;
@@ -17,7 +17,7 @@ export const StaticLedLayer = memo(function StaticLedLayerView({
   if (!led.on) {
     return null;
   }
-  const opacity = led.brightness / 100;
+  const opacity = getLedOpacity(led.brightness);
   const keyCount = layout.columnCount * layout.rowCount;
   return (
     <View style={styles.layer}>

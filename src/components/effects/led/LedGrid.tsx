@@ -6,7 +6,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import type { Led } from '../../../domain/design';
 import type { KeyboardLayout } from '../../../domain/keyboardLayout';
-import { createLedGlowStyle } from '../../keyboard/ledGlow';
+import { createLedGlowStyle, getLedOpacity } from '../../keyboard/ledGlow';
 import type { LedState } from './ledPatterns';
 
 interface LedGridProps {
@@ -23,7 +23,7 @@ function LedGlow({
   keyIndex,
 }: LedGridProps & { keyIndex: number }): ReactElement {
   const { keySize } = layout;
-  const brightness = led.brightness / 100;
+  const maxOpacity = getLedOpacity(led.brightness);
   const animatedStyle = useAnimatedStyle(() => {
     // After a change of size, `states` can be shorter than the grid for one frame.
     const state = states.get()[keyIndex] ?? {
@@ -32,7 +32,7 @@ function LedGlow({
       offset: 0,
     };
     return {
-      opacity: state.intensity * brightness,
+      opacity: state.intensity * maxOpacity,
       transform: [
         { translateX: state.offset * keySize },
         { translateY: (state.offset * keySize) / 2 },

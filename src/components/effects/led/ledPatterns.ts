@@ -46,7 +46,7 @@ const RIPPLE_RANGE = 8;
 /** Every key fades in and out together, every four seconds. */
 function getBreatheState(phase: number): LedState {
   'worklet';
-  const level = (0.5 + 0.5 * Math.cos(TURN * phase * BREATHS_PER_LOOP)) ** 1.4;
+  const level = 0.5 + 0.5 * Math.cos(TURN * phase * BREATHS_PER_LOOP);
   return {
     intensity: 0.08 + 0.92 * level,
     scale: 0.9 + 0.16 * level,
@@ -58,9 +58,9 @@ function getBreatheState(phase: number): LedState {
 function getWaveState(phase: number, key: KeyPosition): LedState {
   'worklet';
   const angle = TURN * (phase * WAVES_PER_LOOP - (key.x + key.y) / WAVELENGTH);
-  const level = (0.5 + 0.5 * Math.cos(angle)) ** 1.3;
+  const level = 0.5 + 0.5 * Math.cos(angle);
   return {
-    intensity: 0.14 + 0.86 * level,
+    intensity: 0.1 + 0.9 * level,
     scale: 0.94 + 0.14 * level,
     offset: 0.1 * Math.sin(angle),
   };
