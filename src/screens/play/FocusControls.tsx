@@ -1,11 +1,13 @@
 import type { ReactElement } from 'react';
 import { StatusBar, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { isRunningStatus } from '../../audio/playback';
 import { Button } from '../../components/controls/Button';
-import { HeaderBar } from '../../components/controls/HeaderBar';
 import { useIsScreenActive } from '../../hooks/useIsScreenActive';
 import { usePlaybackStatus } from '../../hooks/usePlaybackStatus';
+import { useScreenPadding } from '../../hooks/useScreenPadding';
 import { playStrings } from '../../localization/play';
+import { spacing } from '../../styles/tokens';
 import type { GroovePlayer } from './useGroovePlayer';
 
 interface FocusControlsProps {
@@ -13,25 +15,18 @@ interface FocusControlsProps {
   onExit: () => void;
 }
 
-/** The only controls of focus mode: the way out, and Play after an interruption. */
+/** The only controls of focus mode, in the top corners: the exit, and Play after an interruption. */
 export function FocusControls({
   player,
   onExit,
 }: FocusControlsProps): ReactElement {
   const status = usePlaybackStatus(player.playback);
   const isScreenActive = useIsScreenActive();
+  const { paddingLeft: left, paddingRight: right } = useScreenPadding();
+  const top = useSafeAreaInsets().top + spacing.md;
   return (
-    <HeaderBar>
+    <View style={[styles.bar, { top, left, right }]}>
       {isScreenActive && <StatusBar hidden />}
-      {!isRunningStatus(status) && (
-        <Button
-          icon="play"
-          label={playStrings.play}
-          onPress={player.resumePlayback}
-          testID="play-resume-button"
-        />
-      )}
-      <View style={styles.spacer} />
       <Button
         icon="fullscreen-exit"
         label={playStrings.exitFocus}
@@ -39,10 +34,25 @@ export function FocusControls({
         onPress={onExit}
         testID="play-exit-focus-button"
       />
-    </HeaderBar>
+      {!isRunningStatus(status) && (
+        <Button
+          icon="play"
+          label={playStrings.play}
+          onPress={player.playback.resume}
+          testID="play-resume-button"
+        />
+      )}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  spacer: { flex: 1 },
+  bar: {
+    position: 'absolute',
+    flexDirection: 'row-reverse',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+    pointerEvents: 'box-none',
+  },
 });

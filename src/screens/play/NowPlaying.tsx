@@ -75,7 +75,7 @@ export function NowPlaying({
         icon={isRunning ? 'pause' : 'play'}
         label={isRunning ? playStrings.pause : playStrings.play}
         variant="primary"
-        onPress={isRunning ? player.playback.pause : player.resumePlayback}
+        onPress={isRunning ? player.playback.pause : player.playback.resume}
         testID="play-toggle-button"
       />
     </View>

@@ -1,9 +1,8 @@
 import { useRef, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '../../components/controls/IconButton';
 import { ScreenHeader } from '../../components/controls/ScreenHeader';
-import { PlayableKeyboard } from '../../components/keyboard/PlayableKeyboard';
 import type { KeyboardHandle } from '../../components/keyboard/useKeyboardHandle';
 import { useScreenPadding } from '../../hooks/useScreenPadding';
 import { useWindowLayout } from '../../hooks/useWindowLayout';
@@ -12,7 +11,7 @@ import { playStrings } from '../../localization/play';
 import { spacing } from '../../styles/tokens';
 import { FocusControls } from './FocusControls';
 import { GrooveList } from './GrooveList';
-import { KIT_DESIGN } from './kitDesign';
+import { PlayStage } from './PlayStage';
 import { Transport } from './Transport';
 import { useFocusMode } from './useFocusMode';
 import type { GroovePlayer } from './useGroovePlayer';
@@ -21,10 +20,9 @@ interface PlayLayoutProps {
   player: GroovePlayer;
 }
 
-/** Keeps the keyboard smaller than the stage, so that bursts open around it. */
-const BURST_MARGIN = 48;
-/** Fits the transport, the genre filter and two rows. */
+/** Fits the transport, the genre filter and two rows, at the default font scale. */
 const MIN_PANEL_HEIGHT = 310;
+const MAX_PANEL_HEIGHT_RATIO = 0.7;
 
 /** Puts the controls below the stage, or beside it in a wide window. Both stay mounted throughout. */
 export function PlayLayout({ player }: PlayLayoutProps): ReactElement {
@@ -33,15 +31,17 @@ export function PlayLayout({ player }: PlayLayoutProps): ReactElement {
   const { isWide } = useWindowLayout();
   const { paddingLeft, paddingRight, paddingBottom } = useScreenPadding();
   const paddingTop = useSafeAreaInsets().top + spacing.md;
+  const { height, fontScale } = useWindowDimensions();
   const hasSidebar = isWide && !isFocusMode;
-  const burstMargin = isFocusMode && !isWide ? 0 : BURST_MARGIN;
+  const minHeight = Math.min(
+    MIN_PANEL_HEIGHT * fontScale,
+    MAX_PANEL_HEIGHT_RATIO * height,
+  );
 
   return (
     <View style={[styles.layout, hasSidebar && styles.row]}>
       <View style={styles.stage}>
-        {isFocusMode ? (
-          <FocusControls player={player} onExit={() => setIsFocusMode(false)} />
-        ) : (
+        {!isFocusMode && (
           <ScreenHeader title={sectionTitles.play} isOverScene>
             <IconButton
               icon="fullscreen"
@@ -52,22 +52,12 @@ export function PlayLayout({ player }: PlayLayoutProps): ReactElement {
             />
           </ScreenHeader>
         )}
-        <PlayableKeyboard
-          ref={keyboardRef}
-          design={KIT_DESIGN}
-          testArea="play"
-          countsTaps
-          style={{
-            marginLeft: paddingLeft + burstMargin,
-            marginRight: paddingRight + burstMargin,
-            marginBottom: hasSidebar ? paddingBottom : spacing.lg,
-          }}
-        />
+        <PlayStage keyboardRef={keyboardRef} isFocusMode={isFocusMode} />
       </View>
       <View
         style={[
           { paddingLeft, paddingRight, paddingBottom },
-          !isFocusMode && styles.panel,
+          !isFocusMode && [styles.panel, { minHeight }],
           hasSidebar && [styles.sidebar, { paddingTop }],
         ]}
       >
@@ -83,6 +73,9 @@ export function PlayLayout({ player }: PlayLayoutProps): ReactElement {
           />
         </View>
       </View>
+      {isFocusMode && (
+        <FocusControls player={player} onExit={() => setIsFocusMode(false)} />
+      )}
     </View>
   );
 }
@@ -91,8 +84,8 @@ const styles = StyleSheet.create({
   layout: { flex: 1 },
   row: { flexDirection: 'row' },
   stage: { flex: 1 },
-  panel: { flex: 1, minHeight: MIN_PANEL_HEIGHT, gap: spacing.sm },
-  sidebar: { minHeight: 0, maxWidth: 400, paddingLeft: 0 },
+  panel: { flex: 1, gap: spacing.sm },
+  sidebar: { maxWidth: 400, paddingLeft: 0 },
   list: { flex: 1 },
   hidden: { display: 'none' },
 });

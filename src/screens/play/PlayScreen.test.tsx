@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { BackHandler, Linking } from 'react-native';
 import { createKeyboardDriver } from '../../../testing/keyboardDriver';
 import { renderApp } from '../../../testing/renderApp';
 import { createTestServices, TODAY } from '../../../testing/testServices';
@@ -35,6 +36,12 @@ async function pressElement(testId) {
 async function selectGroove(name) {
   await fireEvent.press(screen.getByRole('radio', { name: new RegExp(name) }));
   await advanceTime(20);
+}
+
+async function openLink(path) {
+  const [, listener] = Linking.addEventListener.mock.lastCall;
+  await act(() => listener({ url: `thocket://${path}` }));
+  await advanceTime(1000);
 }
 
 function getShownGroove() {
@@ -168,6 +175,14 @@ test('leaving the screen stops the groove', async () => {
   expect(audio.hasAudioFocus).toBe(false);
 });
 
+test('a link to another screen stops the groove', async () => {
+  const { audio } = await openPlay();
+
+  await openLink('records');
+
+  expect(listScheduledSamples(audio)).toEqual([]);
+});
+
 test('a tapped key plays its own voice', async () => {
   const { audio } = await openPlay();
   const keyboard = await createKeyboardDriver('play');
@@ -215,6 +230,25 @@ describe('focus mode', () => {
 
     await pressElement('play-exit-focus-button');
 
+    expect(keepAwake.isEnabled).toBe(false);
+  });
+
+  test('ends on the system’s Back, which stays on the screen', async () => {
+    const addListener = jest.spyOn(BackHandler, 'addEventListener');
+    await openFocusMode();
+    const [, pressBack] = addListener.mock.lastCall;
+
+    await act(() => pressBack());
+
+    expect(screen.getByTestId('play-focus-button')).toBeOnTheScreen();
+  });
+
+  test('does not block a link that closes the screen', async () => {
+    const { keepAwake } = await openFocusMode();
+
+    await openLink('');
+
+    expect(screen.getByTestId('home-screen')).toBeOnTheScreen();
     expect(keepAwake.isEnabled).toBe(false);
   });
 

@@ -1,6 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useEffectEvent, useLayoutEffect, useState } from 'react';
-import { isFinalStatus, type Playback } from '../../audio/playback';
+import type { Playback } from '../../audio/playback';
 import { GROOVES } from '../../data/grooves';
 import { DRUM_BANK_IDS } from '../../domain/drumKit';
 import type { Groove } from '../../domain/groove';
@@ -24,7 +24,6 @@ interface PlayerState {
 export interface GroovePlayer extends PlayerState {
   /** Starts `selection` from its first step, or resumes it if it is already selected. */
   playSelection(selection: GrooveSelection): void;
-  resumePlayback(): void;
   /** Starts the playlist's next groove. */
   skipGroove(): void;
 }
@@ -54,6 +53,7 @@ export function useGroovePlayer(): GroovePlayer | null {
   const startAutoMix = useEffectEvent(() => startSelection('autoMix'));
   useLayoutEffect(() => startAutoMix(), []);
   useLayoutEffect(() => state?.playback.stop, [state]);
+  // The screen stays mounted during its closing transition, which must be silent.
   useFocusEffect(useCallback(() => state?.playback.pause, [state]));
 
   if (!state) {
@@ -61,18 +61,9 @@ export function useGroovePlayer(): GroovePlayer | null {
   }
   const { selection, playlist, playback } = state;
 
-  function resumePlayback(): void {
-    // A screen opened on top of this one may have taken over the scheduler.
-    if (isFinalStatus(playback.getStatus())) {
-      startPlaylist(selection, playlist);
-    } else {
-      playback.resume();
-    }
-  }
-
   function playSelection(nextSelection: GrooveSelection): void {
     if (nextSelection === selection) {
-      resumePlayback();
+      playback.resume();
     } else {
       startSelection(nextSelection);
     }
@@ -84,5 +75,5 @@ export function useGroovePlayer(): GroovePlayer | null {
     startPlaylist(selection, rotatePlaylist(playlist, groove));
   }
 
-  return { ...state, playSelection, resumePlayback, skipGroove };
+  return { ...state, playSelection, skipGroove };
 }
