@@ -4,6 +4,7 @@ import {
   listDates,
   MONDAY,
   shiftDate,
+  timestampSchema,
   toDateKey,
 } from './calendar';
 
@@ -55,3 +56,13 @@ test.each([
     expect(getWeekStart('2027-01-03', weekStartsOn)).toBe(expectedDate);
   },
 );
+
+test('a timestamp with an offset is stored in UTC', () => {
+  expect(timestampSchema.parse('2027-03-10T15:30:00+05:30')).toBe(
+    '2027-03-10T10:00:00.000Z',
+  );
+});
+
+test('a timestamp that is not ISO 8601 is refused', () => {
+  expect(timestampSchema.safeParse('yesterday').success).toBe(false);
+});

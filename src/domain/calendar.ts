@@ -8,6 +8,11 @@ import { z } from 'zod';
 export type DateKey = string;
 export const dateKeySchema = z.iso.date();
 
+/** An ISO 8601 instant with any offset, normalised to UTC so that timestamps sort as strings. */
+export const timestampSchema = z.iso
+  .datetime({ offset: true, abort: true })
+  .overwrite(timestamp => new Date(timestamp).toISOString());
+
 /** 0 is Sunday, as in `Date.getDay`. */
 export type Weekday = 0 | 1 | 2 | 3 | 4 | 5 | 6;
 export const MONDAY: Weekday = 1;

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { timestampSchema } from './calendar';
 import { createGraphemeTextSchema, legendSchema } from './legend';
 import { BANK_IDS } from './soundBank';
 
@@ -114,8 +115,8 @@ export const designSchema = z
     burst: z.enum(BURSTS).nullable(),
     vibration: percentSchema,
     unlockTaps: z.literal(UNLOCK_THRESHOLDS),
-    createdAt: z.iso.datetime(),
-    updatedAt: z.iso.datetime(),
+    createdAt: timestampSchema,
+    updatedAt: timestampSchema,
   })
   .refine(
     ({ size, capColors, legends }) =>

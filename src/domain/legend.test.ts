@@ -23,3 +23,9 @@ test.each([
 test('every legend icon is in the icon font', () => {
   expect(LEGEND_ICONS.filter(name => !(name in glyphMap))).toEqual([]);
 });
+
+test('a pasted line break becomes a space', () => {
+  expect(legendSchema.parse({ type: 'word', value: 'go\r\non\n' }).value).toBe(
+    'go on',
+  );
+});

@@ -7,10 +7,11 @@ export const MAX_WORD_GRAPHEMES = 8;
 /** Bounds storage for a grapheme that carries an unbounded number of combining marks. */
 const MAX_CODE_UNITS_PER_GRAPHEME = 32;
 
-/** Schema for text of 1 to `maxGraphemes` user-perceived characters, normalised to NFC. */
+/** Schema for one line of 1 to `maxGraphemes` user-perceived characters, in NFC. Control characters become spaces. */
 export function createGraphemeTextSchema(maxGraphemes: number): z.ZodString {
   return z
     .string()
+    .overwrite(text => text.replace(/\p{Cc}+/gu, ' '))
     .trim()
     .min(1)
     .max(maxGraphemes * MAX_CODE_UNITS_PER_GRAPHEME, { abort: true })

@@ -1,18 +1,18 @@
 import { z } from 'zod';
-import { dateKeySchema } from './calendar';
+import { dateKeySchema, timestampSchema } from './calendar';
 import { idSchema } from './design';
 
 export const MAX_RECENT_COUNT = 10;
 
 export const favoriteSchema = z.object({
   designId: idSchema,
-  addedAt: z.iso.datetime(),
+  addedAt: timestampSchema,
 });
 export type Favorite = z.infer<typeof favoriteSchema>;
 
 export const recentSchema = z.object({
   designId: idSchema,
-  openedAt: z.iso.datetime(),
+  openedAt: timestampSchema,
 });
 export type Recent = z.infer<typeof recentSchema>;
 
@@ -24,7 +24,7 @@ export type DailyTaps = z.infer<typeof dailyTapsSchema>;
 
 export const sessionSchema = z.object({
   id: idSchema,
-  startedAt: z.iso.datetime(),
+  startedAt: timestampSchema,
   /** The local date of the last counted minute. A later time zone change does not move it. */
   date: dateKeySchema,
   minutes: z.int().min(1).max(15),
@@ -39,6 +39,6 @@ export const gameScoreSchema = z.object({
   id: idSchema,
   grid: z.literal(GAME_GRIDS),
   score: z.int32().min(0),
-  playedAt: z.iso.datetime(),
+  playedAt: timestampSchema,
 });
 export type GameScore = z.infer<typeof gameScoreSchema>;
