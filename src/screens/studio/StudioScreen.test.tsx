@@ -161,16 +161,19 @@ test('effects stack beside one burst', async () => {
 test.each([
   ['cancelled', 0],
   ['failed', 1],
-])('a %s photo import shows %i notices', async (photos, noticeCount) => {
-  const { switches } = await openStudio('scene');
-  switches.setState({ photos });
+])(
+  'the notice count after a %s photo import is %i',
+  async (photos, noticeCount) => {
+    const { switches } = await openStudio('scene');
+    switches.setState({ photos });
 
-  await pressElement('scene-option-photo');
+    await pressElement('scene-option-photo');
 
-  expect(screen.queryAllByTestId('studio-photo-notice')).toHaveLength(
-    noticeCount,
-  );
-});
+    expect(screen.queryAllByTestId('studio-photo-notice')).toHaveLength(
+      noticeCount,
+    );
+  },
+);
 
 test('a blank name is explained and the design keeps its name', async () => {
   await openStudio('height');
