@@ -132,3 +132,7 @@ test("the Maven repository of Notifee's core exists", () => {
 
   expect(fileExists(`${repository}/app/notifee/core`)).toBe(true);
 });
+
+test('a right-to-left locale does not mirror the keys', () => {
+  expect(application.supportsRtl).toBe('false');
+});

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import type { IconName } from '../../styles/sections';
 import { useColors } from '../../styles/theme';
 import { radii, spacing } from '../../styles/tokens';
@@ -45,10 +46,10 @@ export function Notice({
 }: NoticeProps): ReactElement {
   const colors = useColors();
   const toneStyle = TONE_STYLES[tone];
+  useAnnouncement(message);
   return (
     <View
       role="alert"
-      aria-live="polite"
       testID={testID}
       style={[styles.notice, { backgroundColor: colors[toneStyle.background] }]}
     >

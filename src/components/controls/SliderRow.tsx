@@ -1,6 +1,6 @@
 import Slider from '@react-native-community/slider';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type AccessibilityActionEvent, StyleSheet, View } from 'react-native';
 import { useColors } from '../../styles/theme';
 import { MIN_TOUCH_SIZE } from '../../styles/tokens';
 import { AppText } from './AppText';
@@ -17,6 +17,8 @@ interface SliderRowProps extends Omit<RowContentProps, 'children'> {
   testID?: string;
 }
 
+const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
+
 export function SliderRow({
   value,
   min,
@@ -29,6 +31,18 @@ export function SliderRow({
   ...content
 }: SliderRowProps): ReactElement {
   const colors = useColors();
+
+  function countSteps(toValue: number): number {
+    return Math.round((toValue - min) / step);
+  }
+
+  function adjustValue({ nativeEvent }: AccessibilityActionEvent): void {
+    const change = nativeEvent.actionName === 'increment' ? step : -step;
+    const nextValue = Math.min(max, Math.max(min, value + change));
+    onChange(nextValue);
+    onChangeEnd?.(nextValue);
+  }
+
   return (
     <View>
       <RowContent {...content}>
@@ -36,25 +50,36 @@ export function SliderRow({
           {formatValue(value)}
         </AppText>
       </RowContent>
-      <Slider
+      {/* The native slider ignores aria-* props, so this view is what screen readers adjust. */}
+      <View
+        accessible
+        accessibilityRole="adjustable"
         aria-label={content.title}
-        aria-valuemin={min}
-        aria-valuemax={max}
-        aria-valuenow={value}
+        // Native accessibility values must be integers, so they count steps.
+        aria-valuemin={0}
+        aria-valuemax={countSteps(max)}
+        aria-valuenow={countSteps(value)}
         aria-valuetext={formatValue(value)}
-        value={value}
-        minimumValue={min}
-        maximumValue={max}
-        step={step}
-        tapToSeek
-        onValueChange={onChange}
-        onSlidingComplete={onChangeEnd}
-        minimumTrackTintColor={colors.primary}
-        maximumTrackTintColor={colors.border}
-        thumbTintColor={colors.primary}
-        testID={testID}
-        style={styles.slider}
-      />
+        accessibilityActions={ACCESSIBILITY_ACTIONS}
+        onAccessibilityAction={adjustValue}
+      >
+        <Slider
+          role="none"
+          importantForAccessibility="no"
+          value={value}
+          minimumValue={min}
+          maximumValue={max}
+          step={step}
+          tapToSeek
+          onValueChange={onChange}
+          onSlidingComplete={onChangeEnd}
+          minimumTrackTintColor={colors.primary}
+          maximumTrackTintColor={colors.border}
+          thumbTintColor={colors.primary}
+          testID={testID}
+          style={styles.slider}
+        />
+      </View>
     </View>
   );
 }

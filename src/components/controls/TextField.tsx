@@ -1,6 +1,11 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useContext } from 'react';
 import { TextInput, type TextInputProps, View } from 'react-native';
-import { createThemedStyles, useColors } from '../../styles/theme';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import {
+  ColorSchemeContext,
+  createThemedStyles,
+  useColors,
+} from '../../styles/theme';
 import { MIN_TOUCH_SIZE, radii, spacing } from '../../styles/tokens';
 import { fontFamilies } from '../../styles/typography';
 import { AppText } from './AppText';
@@ -24,7 +29,9 @@ export function TextField({
 }: TextFieldProps): ReactElement {
   const styles = useStyles();
   const colors = useColors();
+  const scheme = useContext(ColorSchemeContext);
   const message = error ?? hint;
+  useAnnouncement(error);
   return (
     <View style={styles.field}>
       <AppText variant="smallLabel" color="secondaryText">
@@ -33,6 +40,7 @@ export function TextField({
       <View style={styles.inputRow}>
         <TextInput
           disableFullscreenUI
+          keyboardAppearance={scheme}
           {...inputProps}
           aria-label={label}
           placeholderTextColor={colors.secondaryText}
@@ -41,11 +49,7 @@ export function TextField({
         {accessory}
       </View>
       {message ? (
-        <AppText
-          variant="caption"
-          color={error ? 'danger' : 'secondaryText'}
-          aria-live="polite"
-        >
+        <AppText variant="caption" color={error ? 'danger' : 'secondaryText'}>
           {message}
         </AppText>
       ) : null}

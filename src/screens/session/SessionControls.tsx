@@ -9,6 +9,7 @@ import { Notice } from '../../components/controls/Notice';
 import { ProgressRing } from '../../components/controls/ProgressRing';
 import { Touchable } from '../../components/controls/Touchable';
 import { getSoundBank } from '../../data/soundBanks';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { usePlaybackStatus } from '../../hooks/usePlaybackStatus';
 import { sessionStrings } from '../../localization/session';
 import { soundStrings } from '../../localization/sound';
@@ -32,6 +33,7 @@ export function SessionControls({
   const status = usePlaybackStatus(playback);
   const remainingSeconds = useRemainingSeconds(session);
   const isPaused = status === 'paused' || status === 'failed';
+  useAnnouncement(status === 'paused' ? sessionStrings.paused : null);
 
   return (
     <Card>
@@ -58,7 +60,6 @@ export function SessionControls({
           <AppText
             variant="smallLabel"
             color="secondaryText"
-            aria-live="polite"
             testID="session-status-text"
           >
             {isPaused

@@ -25,6 +25,9 @@
   <!--
     enableOnBackInvokedCallback stays false: React Native registers its callback only on
     Android 16 and later, so on 13 to 15 Back would close the app without reaching JavaScript.
+
+    supportsRtl stays false: in a right-to-left locale React Native swaps `left` and `right`,
+    which mirrors the keys but not the touch coordinates.
   -->
   <application
     android:name=".MainApplication"
@@ -32,8 +35,9 @@
     android:enableOnBackInvokedCallback="false"
     android:icon="@mipmap/ic_launcher"
     android:label="@string/app_name"
-    android:supportsRtl="true"
-    android:theme="@style/AppTheme">
+    android:supportsRtl="false"
+    android:theme="@style/AppTheme"
+    tools:replace="android:supportsRtl">
 
     <!-- configChanges keeps the activity, and so all screen state, across a fold or rotation. -->
     <activity
