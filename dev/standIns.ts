@@ -1,5 +1,6 @@
 import { deviceClock } from '../src/native/clock';
 import { deviceLifecycle } from '../src/native/lifecycle';
+import type { LegalLinks } from '../src/services/legalLinks';
 import type { Services } from '../src/services/services';
 import type { KeyValueStorage } from '../src/services/storage';
 import { createFakeAds, type FakeAds } from './fakes/ads';
@@ -15,12 +16,18 @@ import {
 } from './fakes/switchableRanking';
 import { createSwitches, type Switches } from './switches';
 
+const SAMPLE_LEGAL_LINKS: LegalLinks = {
+  privacyPolicyUrl: 'https://example.com/privacy',
+  termsUrl: 'https://example.com/terms',
+};
+
 /** The fakes that the phone dev entry, the preview and the tests all use. */
 export interface StandIns {
   ads: FakeAds;
   billing: Services['billing'];
   clock: AdjustableClock;
   connectivity: Services['connectivity'];
+  legalLinks: LegalLinks;
   lifecycle: Services['lifecycle'];
   push: FakePush;
   ranking: Services['ranking'];
@@ -49,6 +56,7 @@ export function createDevEnvironment(
       billing: createFakeBilling(switches),
       clock,
       connectivity: createSwitchableConnectivity(switches),
+      legalLinks: SAMPLE_LEGAL_LINKS,
       lifecycle: createSwitchableLifecycle(deviceLifecycle, switches),
       // A getter, because launch options are applied after this object is created.
       get ranking() {

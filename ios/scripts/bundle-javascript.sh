@@ -15,6 +15,7 @@ if [[ "$CONFIGURATION" = *Debug* ]]; then
   export SKIP_BUNDLING=1
 else
   (cd "$PROJECT_ROOT" && "$NODE_BINARY" --import tsx scripts/sounds/requireRecordings.ts)
+  (cd "$PROJECT_ROOT" && "$NODE_BINARY" --import tsx scripts/release/requireLegalLinks.ts)
 fi
 
 export ENTRY_FILE="$PROJECT_ROOT/index.js"

@@ -22,15 +22,14 @@ test.each([
   expect(fileExists('index.js')).toBe(true);
 });
 
-test.each([APP_GRADLE, IOS_BUNDLE_SCRIPT])(
-  '%s runs the recordings check',
-  filePath => {
-    const scriptPath = 'scripts/sounds/requireRecordings.ts';
-
-    expect(readText(filePath)).toContain(scriptPath);
-    expect(fileExists(scriptPath)).toBe(true);
-  },
-);
+test.each([
+  'scripts/sounds/requireRecordings.ts',
+  'scripts/release/requireLegalLinks.ts',
+])('both release builds run %s', scriptPath => {
+  expect(readText(APP_GRADLE)).toContain(scriptPath);
+  expect(readText(IOS_BUNDLE_SCRIPT)).toContain(scriptPath);
+  expect(fileExists(scriptPath)).toBe(true);
+});
 
 test.each([
   [

@@ -8,6 +8,7 @@ export const commonStrings = {
   done: 'Done',
   loading: 'Loading',
   retry: 'Try again',
+  linkFailed: 'Couldn’t open the link. Check that a browser is installed.',
   storageFull: 'Couldn’t save. Free up some space on your phone and try again.',
   crashTitle: 'Something went wrong',
   crashMessage:

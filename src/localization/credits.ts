@@ -8,7 +8,6 @@ export const creditsStrings = {
       'The sounds in this build are synthesised. They follow measurements of the recordings below and contain none of their audio.',
   } satisfies Record<SoundOrigin, string>,
   source: 'Source',
-  linkFailed: 'Couldn’t open the link. Check that a browser is installed.',
   formatPlayLabel: (switchName: string): string => `Play ${switchName}`,
   formatAuthor: (author: string): string => `Recorded by ${author}`,
   formatSourceLabel: (switchName: string): string => `Source of ${switchName}`,

@@ -14,6 +14,8 @@ export const subscriptionStrings = {
   manage: 'Manage subscription',
   terms:
     'Renews automatically. Cancel in your store account at least a day before renewal.',
+  privacyPolicy: 'Privacy policy',
+  termsOfUse: 'Terms of use',
   linkError:
     'Couldn’t open the store. Open your subscriptions from the store app.',
   formatSubscribe: (

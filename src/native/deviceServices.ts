@@ -1,4 +1,5 @@
 import { createHouseAds } from '../services/houseAds';
+import { readLegalLinks } from '../services/legalLinks';
 import type { Services } from '../services/services';
 import { createAudioService } from './audio';
 import { subscribeToAudioBecomingNoisy } from './audioRoute';
@@ -30,6 +31,7 @@ export function createDeviceServices(): Services {
     haptics: createDeviceHaptics(),
     connectivity: createDeviceConnectivity(),
     keepAwake: deviceKeepAwake,
+    legalLinks: readLegalLinks(),
     lifecycle: deviceLifecycle,
     notifications: createDeviceNotifications(),
     photos: devicePhotos,

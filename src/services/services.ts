@@ -7,6 +7,7 @@ import type { FileService } from './files';
 import type { Haptics } from './haptics';
 import type { Connectivity } from './connectivity';
 import type { KeepAwake } from './keepAwake';
+import type { LegalLinks } from './legalLinks';
 import type { Lifecycle } from './lifecycle';
 import type { NotificationService } from './notifications';
 import type { PhotoService } from './photos';
@@ -26,6 +27,8 @@ export interface Services {
   haptics: Haptics;
   connectivity: Connectivity;
   keepAwake: KeepAwake;
+  /** Null in a bundle built without their URLs, which a native release build refuses. */
+  legalLinks: LegalLinks | null;
   lifecycle: Lifecycle;
   notifications: NotificationService;
   photos: PhotoService;

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/controls/AppText';
+import { ExternalLink } from '../../components/controls/ExternalLink';
 import { IconButton } from '../../components/controls/IconButton';
 import { RowContent } from '../../components/controls/RowContent';
 import type { SoundBank } from '../../data/soundBanks';
 import { useRuntime } from '../../hooks/useRuntime';
 import { creditsStrings } from '../../localization/credits';
 import { spacing } from '../../styles/tokens';
-import { ExternalLink } from './ExternalLink';
 
 interface CreditRowProps {
   bank: SoundBank;

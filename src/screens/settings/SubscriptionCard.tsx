@@ -12,6 +12,7 @@ import type {
   BillingOutcome,
   OfferState,
 } from '../../stores/subscriptionStore';
+import { LegalLinksRow } from './LegalLinksRow';
 import { SettingsSection } from './SettingsSection';
 
 const RESULT_TONES = {
@@ -125,6 +126,7 @@ export function SubscriptionCard(): ReactElement {
       ) : (
         <OfferActions />
       )}
+      {services.legalLinks && <LegalLinksRow links={services.legalLinks} />}
     </SettingsSection>
   );
 }

@@ -1,22 +1,23 @@
 import type { ReactElement } from 'react';
 import { Linking, StyleSheet } from 'react-native';
-import { AppText } from '../../components/controls/AppText';
-import { Icon } from '../../components/controls/Icon';
-import { Touchable } from '../../components/controls/Touchable';
 import { useRuntime } from '../../hooks/useRuntime';
-import { creditsStrings } from '../../localization/credits';
+import { commonStrings } from '../../localization/common';
 import { useColors } from '../../styles/theme';
 import { spacing } from '../../styles/tokens';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { Touchable } from './Touchable';
 
 interface ExternalLinkProps {
   text: string;
-  label: string;
+  /** Replaces `text` for screen readers. */
+  label?: string;
   url: string;
 }
 
 export function ExternalLink({
   text,
-  label,
+  label = text,
   url,
 }: ExternalLinkProps): ReactElement {
   const colors = useColors();
@@ -24,7 +25,7 @@ export function ExternalLink({
 
   function openUrl(): void {
     Linking.openURL(url).catch(() =>
-      toasts.showToast(creditsStrings.linkFailed, 'error'),
+      toasts.showToast(commonStrings.linkFailed, 'error'),
     );
   }
 
