@@ -3,6 +3,7 @@ import { createDeviceServices } from '../src/native/deviceServices';
 import { createDeviceStorage } from '../src/native/storage';
 import type { Services } from '../src/services/services';
 import { DevApp } from './DevApp';
+import { createSwitchablePhotos } from './fakes/photos';
 import { createDevEnvironment, type DevEnvironment } from './standIns';
 
 function createPhoneSetup(): {
@@ -16,7 +17,14 @@ function createPhoneSetup(): {
   );
   return {
     environment,
-    services: { ...deviceServices, ...environment.standIns },
+    services: {
+      ...deviceServices,
+      ...environment.standIns,
+      photos: createSwitchablePhotos(
+        deviceServices.photos,
+        environment.switches,
+      ),
+    },
   };
 }
 

@@ -3,6 +3,7 @@ import type {
   PhotoService,
 } from '../../src/services/photos';
 import type { DevEnvironment } from '../standIns';
+import type { Switches } from '../switches';
 
 const KEY_PREFIX = 'photo/';
 /** An image without content, which fails to load as a missing file does. */
@@ -19,18 +20,28 @@ const pickSamplePhoto: PhotoPicker = async storePhoto => {
   return 'imported';
 };
 
-/** Keeps photos as data URIs in `devStorage`. The `photos` switch forces the other import results. */
+/** Delegates to `photos`, unless the `photos` switch forces another import result. */
+export function createSwitchablePhotos(
+  photos: PhotoService,
+  switches: Switches,
+): PhotoService {
+  return {
+    ...photos,
+    importPhoto: async fileName => {
+      const behavior = switches.getState().photos;
+      return behavior === 'available' ? photos.importPhoto(fileName) : behavior;
+    },
+  };
+}
+
+/** Keeps photos as data URIs in `devStorage`, and follows the `photos` switch. */
 export function createFakePhotos(
   { devStorage, switches }: DevEnvironment,
   pickPhoto: PhotoPicker = pickSamplePhoto,
 ): PhotoService {
-  return {
-    importPhoto: async fileName => {
-      const behavior = switches.getState().photos;
-      return behavior === 'available'
-        ? pickPhoto(dataUri => devStorage.set(KEY_PREFIX + fileName, dataUri))
-        : behavior;
-    },
+  const photos: PhotoService = {
+    importPhoto: fileName =>
+      pickPhoto(dataUri => devStorage.set(KEY_PREFIX + fileName, dataUri)),
     getPhotoUri: fileName =>
       devStorage.getString(KEY_PREFIX + fileName) ?? MISSING_PHOTO_URI,
     listPhotos: async () =>
@@ -42,4 +53,5 @@ export function createFakePhotos(
       devStorage.remove(KEY_PREFIX + fileName);
     },
   };
+  return createSwitchablePhotos(photos, switches);
 }

@@ -5,9 +5,9 @@ import { AppText } from '../../src/components/controls/AppText';
 import { Button } from '../../src/components/controls/Button';
 import { Chip } from '../../src/components/controls/Chip';
 import { Dialog } from '../../src/components/controls/Dialog';
-import { toDateKey } from '../../src/domain/calendar';
+import { type DateKey, toDateKey } from '../../src/domain/calendar';
 import { spacing } from '../../src/styles/tokens';
-import { createSampleData, writeSeed } from '../seeds';
+import { createSampleData, type Seed, writeSeed } from '../seeds';
 import type { DevEnvironment } from '../standIns';
 import { SWITCH_OPTIONS, type SwitchName } from '../switches';
 
@@ -27,10 +27,10 @@ export function DevPanel({
   const { switches, standIns } = environment;
   const values = useStore(switches);
 
-  function loadSampleData(): void {
+  function loadSeed(createSeed: (today: DateKey) => Seed): void {
     writeSeed(
       standIns.storage,
-      createSampleData(toDateKey(standIns.clock.getDate())),
+      createSeed(toDateKey(standIns.clock.getDate())),
     );
     onRestart();
   }
@@ -57,8 +57,14 @@ export function DevPanel({
       <Button
         variant="secondary"
         label="Load sample data"
-        onPress={loadSampleData}
+        onPress={() => loadSeed(createSampleData)}
         testID="dev-sample-button"
+      />
+      <Button
+        variant="secondary"
+        label="Load 999 taps"
+        onPress={() => loadSeed(date => ({ dailyTaps: [{ date, taps: 999 }] }))}
+        testID="dev-taps-button"
       />
       <Button
         variant="secondary"

@@ -23,6 +23,7 @@ export function TapCount({ isCompact }: TapCountProps): ReactElement {
       accessible
       role="group"
       aria-label={boardStrings.formatTapsToday(todayTaps)}
+      testID="board-tap-panel"
       style={[styles.panel, !isCompact && styles.largePanel]}
     >
       <AppText

@@ -36,6 +36,7 @@ export function RefreshCountdown({
         accessible
         role="timer"
         aria-label={refreshStrings.formatRemaining(remainingSeconds)}
+        testID="refresh-timer"
       >
         <AppText variant="display" isCentered testID="refresh-countdown">
           {remainingSeconds}
