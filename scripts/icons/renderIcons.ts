@@ -7,8 +7,6 @@ import { APP_ICONS, createSilhouetteDrawable } from './appIcon';
 import {
   createMediumPreview,
   createSmallPreview,
-  DARK_PALETTE,
-  LIGHT_PALETTE,
   MEDIUM_WIDTH_DP,
   PREVIEW_HEIGHT_DP,
   SMALL_WIDTH_DP,
@@ -30,6 +28,10 @@ const ANDROID_DENSITIES = {
   xxhdpi: 3,
   xxxhdpi: 4,
 };
+const SCHEMES_BY_QUALIFIER = {
+  xxhdpi: 'light',
+  'night-xxhdpi': 'dark',
+} as const;
 const ADAPTIVE_ICON_DP = 108;
 const SPLASH_DP = 288;
 
@@ -87,20 +89,17 @@ const IMAGES: ImageSpec[] = [
       ),
     ];
   }),
-  ...Object.entries({
-    xxhdpi: LIGHT_PALETTE,
-    'night-xxhdpi': DARK_PALETTE,
-  }).flatMap(([qualifier, palette]) => {
+  ...Object.entries(SCHEMES_BY_QUALIFIER).flatMap(([qualifier, scheme]) => {
     const prefix = `${ANDROID_RESOURCES}/drawable-${qualifier}/widget`;
     return [
       definePreview(
         `${prefix}_small_preview.png`,
-        createSmallPreview(palette),
+        createSmallPreview(scheme),
         SMALL_WIDTH_DP,
       ),
       definePreview(
         `${prefix}_medium_preview.png`,
-        createMediumPreview(palette),
+        createMediumPreview(scheme),
         MEDIUM_WIDTH_DP,
       ),
     ];

@@ -1,98 +1,120 @@
+/** The images in Android's widget picker. They use the artwork, theme and text of src/widgets. */
 import { readFileSync } from 'node:fs';
-import { drawKeycap } from './keycap';
+import { CATALOG } from '../../src/data/catalog';
+import { KEY_GRIDS } from '../../src/domain/design';
+import { sectionTitles } from '../../src/localization/common';
+import { widgetStrings } from '../../src/localization/widgets';
+import type { ColorScheme } from '../../src/styles/colors';
+import { fontFamilies } from '../../src/styles/typography';
+import {
+  createKeyboardSvg,
+  createRefreshKeySvg,
+} from '../../src/widgets/keycapSvg';
+import {
+  CARD_PADDING,
+  CARD_RADIUS,
+  createWidgetTheme,
+  KEY_HEIGHT_RATIO,
+  KEYBOARD_WIDTH,
+  REFERENCE_SIDE,
+  TEXT_VARIANTS,
+  type WidgetTheme,
+} from '../../src/widgets/widgetTheme';
 
-export interface PreviewPalette {
-  card: string;
-  text: string;
-  secondaryText: string;
-  keyboardCase: string;
-}
-
-export const LIGHT_PALETTE: PreviewPalette = {
-  card: '#FFFFFF',
-  text: '#111827',
-  secondaryText: '#5B6474',
-  keyboardCase: '#DCE4F0',
-};
-export const DARK_PALETTE: PreviewPalette = {
-  card: '#171E33',
-  text: '#F1F5F9',
-  secondaryText: '#9AA6BD',
-  keyboardCase: '#0B1020',
-};
-
-export const PREVIEW_HEIGHT_DP = 160;
-export const SMALL_WIDTH_DP = 160;
+export const PREVIEW_HEIGHT_DP = REFERENCE_SIDE;
+export const SMALL_WIDTH_DP = REFERENCE_SIDE;
 export const MEDIUM_WIDTH_DP = 336;
 
-const PEACH_JELLY_COLORS = ['#FF8A8A', '#FFAE6B', '#FFD45E', '#FF8FC2'];
+const TAP_COUNT = 1284;
+const DESIGN_ID = 'peach_jelly';
 
-function createFontFace(weight: number, styleName: string): string {
-  const fontPath = require.resolve(
-    `@expo-google-fonts/plus-jakarta-sans/${styleName}/PlusJakartaSans_${styleName}.ttf`,
-  );
-  const source = `data:font/ttf;base64,${readFileSync(fontPath, 'base64')}`;
-  return `@font-face { font-family: Jakarta; font-weight: ${weight}; src: url(${source}); }`;
+function createTheme(scheme: ColorScheme): WidgetTheme {
+  return createWidgetTheme(scheme, {
+    width: REFERENCE_SIDE,
+    height: REFERENCE_SIDE,
+  });
 }
 
-function drawFrontKeycap(
-  x: number,
-  y: number,
-  width: number,
-  color: string,
-  legend = '',
+function createFontFace(fontFamily: string): string {
+  const [, styleName] = fontFamily.split('_');
+  const fontPath = require.resolve(
+    `@expo-google-fonts/plus-jakarta-sans/${styleName}/${fontFamily}.ttf`,
+  );
+  const source = `data:font/ttf;base64,${readFileSync(fontPath, 'base64')}`;
+  return `@font-face { font-family: ${fontFamily}; src: url(${source}); }`;
+}
+
+function renderText(
+  theme: WidgetTheme,
+  variant: keyof typeof TEXT_VARIANTS,
+  text: string,
 ): string {
-  const keycap = drawKeycap({
-    id: `key-${x}-${y}`,
-    color,
-    yawDegrees: 0,
-    pitchDegrees: 68,
-    legend,
-  });
-  return `<g transform="translate(${x} ${y}) scale(${width / 100})">${keycap}</g>`;
+  const { fontSize, fontFamily, color } = TEXT_VARIANTS[variant];
+  return `<div style="font: ${fontSize}px ${fontFamily}; color: ${theme[color]}">${text}</div>`;
+}
+
+function renderArtwork(svg: string, width: number): string {
+  return `<img width="${width}" src="data:image/svg+xml,${encodeURIComponent(svg)}">`;
+}
+
+/** The tap count at the top, and `footer` at the bottom. */
+function renderTextColumn(theme: WidgetTheme, footer: string): string {
+  return `
+    <div style="flex: 1; height: 100%; display: grid; align-content: space-between">
+      <div>
+        ${renderText(theme, 'counter', TAP_COUNT.toLocaleString('en'))}
+        ${renderText(theme, 'caption', widgetStrings.formatTapCaption(TAP_COUNT))}
+      </div>
+      <div>${footer}</div>
+    </div>`;
 }
 
 function createCardSvg(
+  theme: WidgetTheme,
   widthDp: number,
-  palette: PreviewPalette,
   content: string,
 ): string {
   return `
-    <svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 ${widthDp} ${PREVIEW_HEIGHT_DP}"
-      font-family="Jakarta" font-size="13" font-weight="600" fill="${palette.text}">
-      <style>${createFontFace(600, '600SemiBold')}${createFontFace(700, '700Bold')}</style>
-      <rect width="100%" height="100%" rx="22" fill="${palette.card}"/>
-      <text x="16" y="44" font-size="30" font-weight="700">1,284</text>
-      <text x="16" y="63" fill="${palette.secondaryText}">taps today</text>
-      ${content}
+    <svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 ${widthDp} ${PREVIEW_HEIGHT_DP}">
+      <style>${Object.values(fontFamilies).map(createFontFace).join('')}</style>
+      <foreignObject width="100%" height="100%">
+        <div style="display: flex; align-items: center; box-sizing: border-box; height: 100%;
+          padding: ${CARD_PADDING}px; border-radius: ${CARD_RADIUS}px;
+          background: linear-gradient(135deg, ${theme.background}, ${theme.backgroundTint})">
+          ${content}
+        </div>
+      </foreignObject>
     </svg>`;
 }
 
-export function createSmallPreview(palette: PreviewPalette): string {
-  const legend =
-    '<text y="8" text-anchor="middle" font-size="24" font-weight="700" fill="#111827">30s</text>';
-  return createCardSvg(
-    SMALL_WIDTH_DP,
-    palette,
-    `<text x="16" y="141">Refresh</text>${drawFrontKeycap(112, 108, 64, '#4ADEA5', legend)}`,
-  );
+export function createSmallPreview(scheme: ColorScheme): string {
+  const theme = createTheme(scheme);
+  const keySize = Math.round(PREVIEW_HEIGHT_DP * KEY_HEIGHT_RATIO);
+  const keyRow = `
+    <div style="display: flex; align-items: flex-end; justify-content: space-between">
+      ${renderText(theme, 'label', sectionTitles.refresh)}
+      ${renderArtwork(createRefreshKeySvg(), keySize)}
+    </div>`;
+  return createCardSvg(theme, SMALL_WIDTH_DP, renderTextColumn(theme, keyRow));
 }
 
-export function createMediumPreview(palette: PreviewPalette): string {
-  const keycaps = PEACH_JELLY_COLORS.map((color, keyIndex) =>
-    drawFrontKeycap(
-      228 + (keyIndex % 2) * 56,
-      49 + Math.floor(keyIndex / 2) * 55,
-      53,
-      color,
-    ),
+export function createMediumPreview(scheme: ColorScheme): string {
+  const design = CATALOG.find(({ id }) => id === DESIGN_ID);
+  if (!design) {
+    throw new Error(`CATALOG has no design with id "${DESIGN_ID}"`);
+  }
+  const theme = createTheme(scheme);
+  const footer =
+    renderText(theme, 'title', design.name) +
+    renderText(theme, 'caption', widgetStrings.playHint);
+  const keyboardSvg = createKeyboardSvg(
+    { ...design, ...KEY_GRIDS[design.size] },
+    theme.keyboardCase,
   );
   return createCardSvg(
+    theme,
     MEDIUM_WIDTH_DP,
-    palette,
-    `<text x="16" y="122" font-size="17" font-weight="700">Peach Jelly</text>
-     <text x="16" y="141" fill="${palette.secondaryText}">Tap to play</text>
-     <rect x="192" y="16" width="128" height="128" rx="16" fill="${palette.keyboardCase}"/>
-     ${keycaps.join('')}`,
+    renderTextColumn(theme, footer) +
+      renderArtwork(keyboardSvg, KEYBOARD_WIDTH),
   );
 }

@@ -11,15 +11,13 @@ import { createKeyboardSvg } from './keycapSvg';
 import { TapCount } from './TapCount';
 import { WidgetCard } from './WidgetCard';
 import { WidgetText } from './WidgetText';
-import type { WidgetTheme } from './widgetTheme';
+import { KEYBOARD_WIDTH, type WidgetTheme } from './widgetTheme';
 
 interface MediumWidgetProps {
   theme: WidgetTheme;
   tapCount: number;
   design: WidgetSnapshot['featuredDesign'];
 }
-
-const KEYBOARD_WIDTH = 128;
 
 export function MediumWidget({
   theme,

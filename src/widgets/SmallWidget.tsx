@@ -12,7 +12,7 @@ import { createRefreshKeySvg } from './keycapSvg';
 import { TapCount } from './TapCount';
 import { WidgetCard } from './WidgetCard';
 import { WidgetText } from './WidgetText';
-import type { WidgetTheme } from './widgetTheme';
+import { KEY_HEIGHT_RATIO, type WidgetTheme } from './widgetTheme';
 
 interface SmallWidgetProps {
   theme: WidgetTheme;
@@ -22,8 +22,6 @@ interface SmallWidgetProps {
 
 /** From this ratio of height to width, the key is centred above its label. */
 const TALL_RATIO = 1.2;
-/** The key's side as a share of the widget's height. */
-const KEY_HEIGHT_RATIO = 0.37;
 const MAX_KEY_WIDTH_RATIO = 0.7;
 
 export function SmallWidget({

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { FlexWidget, type FlexWidgetStyle } from 'react-native-android-widget';
-import type { WidgetTheme } from './widgetTheme';
+import { CARD_PADDING, CARD_RADIUS, type WidgetTheme } from './widgetTheme';
 
 interface WidgetCardProps {
   theme: WidgetTheme;
@@ -23,8 +23,8 @@ export function WidgetCard({
     width: 'match_parent',
     height: 'match_parent',
     flexDirection: direction,
-    padding: Math.round(14 * theme.scale),
-    borderRadius: 22,
+    padding: Math.round(CARD_PADDING * theme.scale),
+    borderRadius: CARD_RADIUS,
     backgroundGradient: {
       from: theme.background,
       to: theme.backgroundTint,

@@ -1,24 +1,12 @@
 import type { ReactElement } from 'react';
 import { TextWidget } from 'react-native-android-widget';
-import { fontFamilies } from '../styles/typography';
-import type { WidgetTheme } from './widgetTheme';
+import { TEXT_VARIANTS, type WidgetTheme } from './widgetTheme';
 
 const MIN_FONT_SIZE = 11;
 
-const VARIANTS = {
-  counter: { fontSize: 28, fontFamily: fontFamilies.bold, color: 'text' },
-  title: { fontSize: 17, fontFamily: fontFamilies.bold, color: 'text' },
-  label: { fontSize: 14, fontFamily: fontFamilies.bold, color: 'text' },
-  caption: {
-    fontSize: 13,
-    fontFamily: fontFamilies.semiBold,
-    color: 'secondaryText',
-  },
-} as const;
-
 interface WidgetTextProps {
   theme: WidgetTheme;
-  variant: keyof typeof VARIANTS;
+  variant: keyof typeof TEXT_VARIANTS;
   text: string;
 }
 
@@ -27,7 +15,7 @@ export function WidgetText({
   variant,
   text,
 }: WidgetTextProps): ReactElement {
-  const { fontSize, fontFamily, color } = VARIANTS[variant];
+  const { fontSize, fontFamily, color } = TEXT_VARIANTS[variant];
   return (
     <TextWidget
       text={text}

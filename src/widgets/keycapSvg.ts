@@ -1,7 +1,7 @@
 import { KEY_UNITS } from '../domain/keyboardLayout';
 import type { WidgetSnapshot } from '../domain/widgetSnapshot';
+import { REFRESH_KEY_COLOR } from '../styles/sections';
 
-const REFRESH_KEY_COLOR = '#4ADEA5';
 const CASE_INSET_UNITS = 18;
 const CASE_DEPTH_UNITS = 12;
 
