@@ -1,0 +1,69 @@
+import type { ReactElement } from 'react';
+import { AppText } from '../../components/controls/AppText';
+import { MeasuredBox } from '../../components/controls/MeasuredBox';
+import { Touchable } from '../../components/controls/Touchable';
+import { KeyboardThumbnail } from '../../components/keyboard/KeyboardThumbnail';
+import type { GameGrid } from '../../domain/records';
+import { gameStrings } from '../../localization/game';
+import { createThemedStyles } from '../../styles/theme';
+import { radii, spacing } from '../../styles/tokens';
+import { createGameDesign, EXAMPLE_LIT_KEYS } from './gameDesign';
+import { useBestScore } from './useBestScore';
+
+interface GridOptionProps {
+  grid: GameGrid;
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+/** Below this height, in dp, the thumbnail is illegible and is left out. */
+const MIN_THUMBNAIL_HEIGHT = 28;
+
+export function GridOption({
+  grid,
+  isSelected,
+  onPress,
+}: GridOptionProps): ReactElement {
+  const styles = useStyles();
+  const bestScore = useBestScore(grid);
+  const design = createGameDesign(grid, EXAMPLE_LIT_KEYS[grid]);
+  return (
+    <Touchable
+      role="radio"
+      aria-checked={isSelected}
+      label={gameStrings.formatGridOption(grid, bestScore)}
+      onPress={onPress}
+      testID={`game-grid-option-${grid}`}
+      style={[styles.option, isSelected && styles.selected]}
+    >
+      <MeasuredBox
+        renderContent={size =>
+          size.height >= MIN_THUMBNAIL_HEIGHT && (
+            <KeyboardThumbnail design={design} {...size} />
+          )
+        }
+      />
+      <AppText variant="heading" isCentered>
+        {gameStrings.formatGrid(grid)}
+      </AppText>
+      <AppText variant="caption" color="secondaryText" isCentered>
+        {gameStrings.formatBest(bestScore)}
+      </AppText>
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  option: {
+    flex: 1,
+    padding: spacing.sm,
+    borderRadius: radii.md,
+    borderWidth: 2,
+    borderColor: colors.fill,
+    backgroundColor: colors.fill,
+  },
+  selected: {
+    borderColor: colors.primary,
+    backgroundColor: colors.primaryFill,
+  },
+}));

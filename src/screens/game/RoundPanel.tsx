@@ -1,0 +1,47 @@
+import { type ReactElement, useEffect } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/controls/AppText';
+import type { GameRound } from '../../domain/tapGame';
+import { gameStrings } from '../../localization/game';
+import { spacing } from '../../styles/tokens';
+import { RoundStatistics } from './RoundStatistics';
+import { RoundTimer } from './RoundTimer';
+
+interface RoundPanelProps {
+  round: GameRound;
+  onFinish: () => void;
+}
+
+export function RoundPanel({ round, onFinish }: RoundPanelProps): ReactElement {
+  useEffect(
+    () => AccessibilityInfo.announceForAccessibility(gameStrings.go),
+    [],
+  );
+  return (
+    <>
+      <View style={styles.row}>
+        <RoundTimer onFinish={onFinish} />
+        <View style={styles.scoreColumn}>
+          <AppText
+            variant="display"
+            color="warning"
+            testID="game-score-text"
+            style={styles.score}
+          >
+            {round.score}
+          </AppText>
+          <AppText variant="smallLabel" color="secondaryText">
+            {gameStrings.score}
+          </AppText>
+        </View>
+      </View>
+      <RoundStatistics round={round} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexGrow: 1, flexDirection: 'row', gap: spacing.md, minHeight: 128 },
+  scoreColumn: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+  score: { fontSize: 72, lineHeight: 84 },
+});

@@ -1,0 +1,92 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { AppText } from '../../components/controls/AppText';
+import { Icon } from '../../components/controls/Icon';
+import { Touchable } from '../../components/controls/Touchable';
+import { FittedKeycap } from '../../components/keyboard/FittedKeycap';
+import { getSoundBank } from '../../data/soundBanks';
+import type { BankId } from '../../domain/soundBank';
+import { guessStrings } from '../../localization/lab';
+import { createThemedStyles, useColors } from '../../styles/theme';
+import { radii, spacing } from '../../styles/tokens';
+import { getSwitchCap } from './labDesign';
+
+export type ChoiceOutcome = 'correct' | 'wrong';
+
+interface GuessChoiceProps {
+  bankId: BankId;
+  isSelected: boolean;
+  /** Null until the round is answered, and for a choice that is neither the answer nor the hidden switch. */
+  outcome: ChoiceOutcome | null;
+  onPress: () => void;
+  testID: string;
+}
+
+const OUTCOME_ICONS = {
+  correct: { name: 'check-circle', color: 'success' },
+  wrong: { name: 'close-circle', color: 'danger' },
+} as const;
+
+export function GuessChoice({
+  bankId,
+  isSelected,
+  outcome,
+  onPress,
+  testID,
+}: GuessChoiceProps): ReactElement {
+  const styles = useStyles();
+  const colors = useColors();
+  const { switchName } = getSoundBank(bankId);
+  return (
+    <Touchable
+      role="radio"
+      aria-checked={isSelected}
+      label={
+        outcome
+          ? guessStrings.formatChoiceLabel[outcome](switchName)
+          : switchName
+      }
+      onPress={onPress}
+      testID={testID}
+      style={[
+        styles.choice,
+        isSelected && styles.selected,
+        outcome && styles[outcome],
+      ]}
+    >
+      <FittedKeycap {...getSwitchCap(bankId)} minSize={28} />
+      <AppText variant="smallLabel" isCentered style={styles.name}>
+        {switchName}
+      </AppText>
+      {outcome && (
+        <View style={styles.badge}>
+          <Icon
+            name={OUTCOME_ICONS[outcome].name}
+            color={colors[OUTCOME_ICONS[outcome].color]}
+          />
+        </View>
+      )}
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  choice: {
+    flex: 1,
+    gap: spacing.xs,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.xs,
+    borderRadius: radii.md,
+    borderWidth: 2,
+    borderColor: colors.fill,
+    backgroundColor: colors.fill,
+  },
+  selected: {
+    borderColor: colors.primary,
+    backgroundColor: colors.primaryFill,
+  },
+  correct: { borderColor: colors.success, backgroundColor: colors.successFill },
+  wrong: { borderColor: colors.danger, backgroundColor: colors.dangerFill },
+  name: { fontSize: 12, lineHeight: 15 },
+  badge: { position: 'absolute', top: 2, right: 2 },
+}));

@@ -1,0 +1,99 @@
+import { type ReactElement, useEffect } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/controls/AppText';
+import { Keycap } from '../../components/keyboard/Keycap';
+import { getSoundBank } from '../../data/soundBanks';
+import {
+  findNextChoiceCount,
+  type GuessRound,
+  isAnswerCorrect,
+  STREAK_TO_ADVANCE,
+} from '../../domain/guessGame';
+import { EMPTY_LEGEND, type Legend } from '../../domain/legend';
+import { useWindowLayout } from '../../hooks/useWindowLayout';
+import { guessStrings } from '../../localization/lab';
+import { useColors } from '../../styles/theme';
+import { spacing } from '../../styles/tokens';
+import { useIsCompact } from './useIsCompact';
+
+interface GuessStatusProps {
+  round: GuessRound;
+}
+
+const CHECK_LEGEND: Legend = { type: 'icon', value: 'check' };
+
+const SIZE_CLASSES = {
+  compact: { titleVariant: 'label', capSize: 26 },
+  regular: { titleVariant: 'title', capSize: 44 },
+  large: { titleVariant: 'largeTitle', capSize: 72 },
+} as const;
+
+function formatProgress(round: GuessRound): string {
+  const nextChoiceCount = findNextChoiceCount(round);
+  return nextChoiceCount === undefined
+    ? guessStrings.formatTopStreak(round.streak)
+    : guessStrings.formatProgress(
+        STREAK_TO_ADVANCE - round.streak,
+        nextChoiceCount,
+      );
+}
+
+function formatMessages(round: GuessRound): { title: string; detail: string } {
+  if (!round.isAnswered) {
+    return { title: guessStrings.question, detail: guessStrings.hint };
+  }
+  return {
+    title: isAnswerCorrect(round) ? guessStrings.correct : guessStrings.wrong,
+    detail: guessStrings.formatReveal(
+      getSoundBank(round.hiddenBankId).switchName,
+    ),
+  };
+}
+
+/** The question or the feedback on its answer, and the streak as a row of keycaps. */
+export function GuessStatus({ round }: GuessStatusProps): ReactElement {
+  const colors = useColors();
+  const { isTablet } = useWindowLayout();
+  const phoneSizeClass = useIsCompact() ? 'compact' : 'regular';
+  const { titleVariant, capSize } = SIZE_CLASSES[isTablet ? 'large' : phoneSizeClass];
+  const { title, detail } = formatMessages(round);
+  useEffect(
+    () => AccessibilityInfo.announceForAccessibility(`${title} ${detail}`),
+    [title, detail],
+  );
+
+  return (
+    <View style={styles.status}>
+      <View testID="lab-guess-message">
+        <AppText
+          variant={titleVariant}
+          role="heading"
+        >
+          {title}
+        </AppText>
+        <AppText variant="caption">{detail}</AppText>
+      </View>
+      <View style={styles.streak}>
+        {Array.from({ length: STREAK_TO_ADVANCE }, (_, index) => (
+          <Keycap
+            key={index}
+            size={capSize}
+            material="abs"
+            color={
+              index < round.streak ? colors.accents.green : colors.border
+            }
+            legend={index < round.streak ? CHECK_LEGEND : EMPTY_LEGEND}
+          />
+        ))}
+      </View>
+      <AppText variant="smallLabel" testID="lab-guess-progress-text">
+        {formatProgress(round)}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  status: { flex: 1, justifyContent: 'center', gap: spacing.sm },
+  streak: { flexDirection: 'row', gap: spacing.xs },
+});

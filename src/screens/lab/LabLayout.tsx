@@ -1,0 +1,79 @@
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { Celebration } from '../../components/effects/Celebration';
+import { SceneBackground } from '../../components/scenes/SceneBackground';
+import { getScene, type SceneId } from '../../data/scenes';
+import { useWindowLayout } from '../../hooks/useWindowLayout';
+import { ColorSchemeContext, createThemedStyles } from '../../styles/theme';
+import { radii, shadows, spacing } from '../../styles/tokens';
+
+interface LabLayoutProps {
+  sceneId: SceneId;
+  /** The stage's share of a portrait window, relative to the panel's 1. */
+  stageFlex: number;
+  /** Drawn over the scene. */
+  stage: ReactNode;
+  /** Confetti crosses the stage when this becomes true. */
+  isCelebrating?: boolean;
+  /** Pinned below the panel's content. */
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+/** A stage above a panel, or beside it in landscape. Each scrolls when its content overflows. */
+export function LabLayout({
+  sceneId,
+  stageFlex,
+  stage,
+  isCelebrating,
+  footer,
+  children,
+}: LabLayoutProps): ReactElement {
+  const styles = useStyles();
+  const { isLandscape } = useWindowLayout();
+  return (
+    <View style={[styles.layout, isLandscape && styles.row]}>
+      <View style={[styles.stage, !isLandscape && { flex: stageFlex }]}>
+        <ColorSchemeContext value={getScene(sceneId).tone}>
+          <SceneBackground sceneId={sceneId} />
+          <ScrollView
+            alwaysBounceVertical={false}
+            contentContainerStyle={styles.content}
+          >
+            {stage}
+          </ScrollView>
+          {isCelebrating && <Celebration />}
+        </ColorSchemeContext>
+      </View>
+      <View style={styles.panel}>
+        <ScrollView
+          alwaysBounceVertical={false}
+          contentContainerStyle={styles.content}
+        >
+          {children}
+        </ScrollView>
+        {footer && <View style={styles.footer}>{footer}</View>}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  layout: { flex: 1, gap: spacing.md },
+  row: { flexDirection: 'row' },
+  stage: { flex: 1, borderRadius: radii.lg, overflow: 'hidden' },
+  panel: {
+    flex: 1,
+    borderRadius: radii.lg,
+    backgroundColor: colors.card,
+    boxShadow: shadows.card,
+  },
+  content: { flexGrow: 1, gap: spacing.sm, padding: spacing.md },
+  footer: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: spacing.sm,
+    padding: spacing.md,
+    paddingTop: 0,
+  },
+}));

@@ -1,0 +1,132 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+import { AppText } from '../../components/controls/AppText';
+import { Button } from '../../components/controls/Button';
+import { MeasuredBox } from '../../components/controls/MeasuredBox';
+import { KeyboardThumbnail } from '../../components/keyboard/KeyboardThumbnail';
+import { getSoundBank } from '../../data/soundBanks';
+import type { Design } from '../../domain/design';
+import type { BankId } from '../../domain/soundBank';
+import { useRuntime } from '../../hooks/useRuntime';
+import { tournamentStrings } from '../../localization/lab';
+import type { LabStore } from '../../stores/labStore';
+import { spacing } from '../../styles/tokens';
+import { LabLayout } from './LabLayout';
+import { SwitchTester } from './SwitchTester';
+
+interface WinnerViewProps {
+  lab: LabStore;
+  winnerId: BankId;
+  roundWinnerIds: readonly BankId[];
+}
+
+function useCurrentDesign(): Design {
+  const { designs, recents, library } = useRuntime();
+  // The recents decide which design is current; the designs hold its content.
+  useStore(recents.store);
+  return useStore(designs.store, () => library.getCurrentDesign());
+}
+
+export function WinnerView({
+  lab,
+  winnerId,
+  roundWinnerIds,
+}: WinnerViewProps): ReactElement {
+  const navigation = useNavigation();
+  const design = useCurrentDesign();
+  const isApplied = design.switchBankId === winnerId;
+  const designSwitchName = getSoundBank(design.switchBankId).switchName;
+  const winCount = roundWinnerIds.filter(id => id === winnerId).length;
+
+  const stage = (
+    <>
+      <View>
+        <AppText variant="smallLabel" isCentered>
+          {tournamentStrings.formatWinnerCaption(winCount, roundWinnerIds.length)}
+        </AppText>
+        <AppText
+          variant="largeTitle"
+          role="heading"
+          isCentered
+          testID="lab-winner-title"
+        >
+          {getSoundBank(winnerId).switchName}
+        </AppText>
+      </View>
+      <View style={styles.row}>
+        <SwitchTester bankId={winnerId} testArea="lab-winner" />
+      </View>
+    </>
+  );
+
+  const footer = (
+    <>
+      <Button
+        variant="secondary"
+        label={tournamentStrings.restart}
+        onPress={lab.restartTournament}
+        testID="lab-restart-button"
+        style={styles.button}
+      />
+      {isApplied ? (
+        <Button
+          label={tournamentStrings.openBoard}
+          onPress={() => navigation.navigate('Board', { designId: design.id })}
+          testID="lab-open-board-button"
+          style={styles.button}
+        />
+      ) : (
+        <Button
+          label={tournamentStrings.apply}
+          onPress={() => lab.applySwitch(winnerId)}
+          testID="lab-apply-button"
+          style={styles.button}
+        />
+      )}
+    </>
+  );
+
+  return (
+    <LabLayout
+      sceneId="slate"
+      stageFlex={1.5}
+      stage={stage}
+      isCelebrating
+      footer={footer}
+    >
+      <View style={styles.row}>
+        <MeasuredBox
+          style={styles.column}
+          renderContent={size => <KeyboardThumbnail design={design} {...size} />}
+        />
+        <View style={[styles.column, styles.text]}>
+          <AppText variant="heading">{design.name}</AppText>
+          <AppText
+            variant="smallLabel"
+            color={isApplied ? 'success' : 'secondaryText'}
+            aria-live="polite"
+            testID="lab-design-switch-text"
+          >
+            {isApplied
+              ? tournamentStrings.formatApplied(designSwitchName)
+              : tournamentStrings.formatCurrentSwitch(designSwitchName)}
+          </AppText>
+          {design.isCatalog && !isApplied && (
+            <AppText variant="caption" color="secondaryText">
+              {tournamentStrings.copyHint}
+            </AppText>
+          )}
+        </View>
+      </View>
+    </LabLayout>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexGrow: 1, flexDirection: 'row', gap: spacing.md },
+  column: { flex: 1 },
+  text: { justifyContent: 'center' },
+  button: { flexGrow: 1 },
+});
