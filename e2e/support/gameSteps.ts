@@ -1,5 +1,8 @@
 import type { GameGrid } from '../../src/domain/records';
-import { COUNT_IN_DURATION_MS, ROUND_DURATION_MS } from '../../src/domain/tapGame';
+import {
+  COUNT_IN_DURATION_MS,
+  ROUND_DURATION_MS,
+} from '../../src/domain/tapGame';
 import type { AppDriver } from './appDriver';
 import { expect } from './test';
 

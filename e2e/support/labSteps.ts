@@ -13,10 +13,10 @@ export async function openLab(
   await app.tapElement(`lab-mode-option-${mode}`);
 }
 
-/** Presses the hidden key and returns the bank that sounds, since nothing on screen names it. */
-export async function identifyHiddenBank(app: AppDriver) {
+/** Presses the key of the keyboard `testArea` and returns the bank that sounds. */
+export async function identifyBank(app: AppDriver, testArea: string) {
   const { length } = await listStartedSamples(app.page);
-  await app.tapKey('lab-hidden-key-0');
+  await app.tapKey(`${testArea}-key-0`);
   await expect
     .poll(async () => (await listStartedSamples(app.page)).length)
     .toBeGreaterThan(length);
@@ -24,12 +24,14 @@ export async function identifyHiddenBank(app: AppDriver) {
 }
 
 export async function answerCorrectly(app: AppDriver) {
-  await app.tapElement(`lab-choice-option-${await identifyHiddenBank(app)}`);
+  await app.tapElement(
+    `lab-choice-option-${await identifyBank(app, 'lab-hidden')}`,
+  );
   await app.tapElement('lab-answer-button');
 }
 
 export async function answerWrongly(app: AppDriver) {
-  const hiddenBankId = await identifyHiddenBank(app);
+  const hiddenBankId = await identifyBank(app, 'lab-hidden');
   await app
     .getElement(new RegExp(`^lab-choice-option-(?!${hiddenBankId}$)`))
     .first()

@@ -14,6 +14,8 @@ export interface SampleOptions {
   pan?: number;
   /** Linear amplitude factor. The default is 1. */
   gain?: number;
+  /** Plays a release even when the `releaseSound` setting is off. */
+  isReleaseForced?: boolean;
 }
 
 export interface AudioSettings {
@@ -30,7 +32,7 @@ export interface AudioEngine {
     options?: SampleOptions,
   ): void;
   /** Plays a press and then a release, decoding first if needed. It cancels any earlier preview. */
-  previewBank(bankId: BankId): Promise<void>;
+  previewBank(bankId: BankId, options?: SampleOptions): Promise<void>;
   /** Starts a sample at an audio clock time. Returns null if audio is not ready or the sample is muted. */
   scheduleSample(
     bankId: BankId,
@@ -92,11 +94,12 @@ export function createAudioEngine({
     bankId: BankId,
     direction: KeyDirection,
     whenSeconds: number,
-    { pan = 0, gain = 1 }: SampleOptions = {},
+    { pan = 0, gain = 1, isReleaseForced }: SampleOptions = {},
   ): Voice | null {
     const bank = getPlayableBank(bankId);
     const { volume, releaseSound } = getSettings();
-    if (!bank || gain === 0 || (direction === 'release' && !releaseSound)) {
+    const isEnabled = direction === 'press' || releaseSound || isReleaseForced;
+    if (!bank || gain === 0 || !isEnabled) {
       return null;
     }
     const { buffer, playbackRate } = pickSample(bank[direction]);
@@ -152,7 +155,10 @@ export function createAudioEngine({
     }
   }
 
-  async function previewBank(bankId: BankId): Promise<void> {
+  async function previewBank(
+    bankId: BankId,
+    options?: SampleOptions,
+  ): Promise<void> {
     const previewId = ++latestPreviewId;
     previewVoices.forEach(voice => voice?.stop());
     previewVoices = [];
@@ -160,8 +166,8 @@ export function createAudioEngine({
     if (previewId === latestPreviewId) {
       const releaseSeconds = context.currentTime + PREVIEW_HOLD_SECONDS;
       previewVoices = [
-        scheduleSample(bankId, 'press', 0),
-        scheduleSample(bankId, 'release', releaseSeconds),
+        scheduleSample(bankId, 'press', 0, options),
+        scheduleSample(bankId, 'release', releaseSeconds, options),
       ];
     }
   }

@@ -10,11 +10,23 @@ export interface SwitchKeycap {
 
 /** The keycap that stands for each switch in the Sound Lab. */
 export const SWITCH_KEYCAPS: Record<BankId, SwitchKeycap> = {
-  black_linear: { color: '#3C4152', material: 'abs', icon: 'moon-waning-crescent' },
+  black_linear: {
+    color: '#3C4152',
+    material: 'abs',
+    icon: 'moon-waning-crescent',
+  },
   red_linear: { color: '#E5484D', material: 'abs', icon: 'fire' },
   blue_click: { color: '#3E8BFF', material: 'abs', icon: 'lightning-bolt' },
-  yellow_linear: { color: '#FFD23F', material: 'abs', icon: 'white-balance-sunny' },
-  studio_click: { color: '#2CC7D4', material: 'ceramic', icon: 'microphone-variant' },
+  yellow_linear: {
+    color: '#FFD23F',
+    material: 'abs',
+    icon: 'white-balance-sunny',
+  },
+  studio_click: {
+    color: '#2CC7D4',
+    material: 'ceramic',
+    icon: 'microphone-variant',
+  },
   soft_red: { color: '#FF8F9E', material: 'jelly', icon: 'heart' },
   slim_blue: { color: '#8CC4FF', material: 'ceramic', icon: 'water' },
   slim_mechanical: { color: '#9FB0C8', material: 'metal', icon: 'cog' },
@@ -29,7 +41,11 @@ export const SWITCH_KEYCAPS: Record<BankId, SwitchKeycap> = {
   capacitive_dome: { color: '#D98BE8', material: 'pbt', icon: 'mushroom' },
   studio_tactile: { color: '#1FA37C', material: 'pbt', icon: 'headphones' },
   sharp_tactile: { color: '#6BD45F', material: 'abs', icon: 'cactus' },
-  laptop_scissor: { color: '#C9CFDA', material: 'metal', icon: 'apple-keyboard-command' },
+  laptop_scissor: {
+    color: '#C9CFDA',
+    material: 'metal',
+    icon: 'apple-keyboard-command',
+  },
   laptop_butterfly: { color: '#F56BB5', material: 'jelly', icon: 'butterfly' },
   office_membrane: { color: '#6C7BD9', material: 'pbt', icon: 'pencil' },
   office_light: { color: '#FFF1C2', material: 'ceramic', icon: 'lightbulb' },

@@ -6,8 +6,6 @@ const CHOICE_COUNTS = [4, 6, MAX_CHOICE_COUNT] as const;
 export const STREAK_TO_ADVANCE = 3;
 
 export interface GuessRound {
-  /** Starts at 1. */
-  roundNumber: number;
   choiceBankIds: BankId[];
   hiddenBankId: BankId;
   /** The last choice auditioned before answering. Once `isAnswered`, it is the answer. */
@@ -21,7 +19,7 @@ function drawChoices(
   random: RandomSource,
   bankIds: readonly BankId[],
   choiceCount: number,
-): Omit<GuessRound, 'roundNumber' | 'streak'> {
+): Omit<GuessRound, 'streak'> {
   const choiceBankIds = shuffleItems(random, bankIds).slice(0, choiceCount);
   return {
     choiceBankIds,
@@ -34,7 +32,6 @@ function drawChoices(
 export function createFirstGuessRound(random: RandomSource): GuessRound {
   return {
     ...drawChoices(random, BANK_IDS, CHOICE_COUNTS[0]),
-    roundNumber: 1,
     streak: 0,
   };
 }
@@ -79,7 +76,6 @@ export function advanceGuessRound(
       BANK_IDS.filter(bankId => bankId !== round.hiddenBankId),
       isAdvancing ? nextChoiceCount : round.choiceBankIds.length,
     ),
-    roundNumber: round.roundNumber + 1,
     streak: isAdvancing ? 0 : round.streak,
   };
 }

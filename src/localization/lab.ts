@@ -24,7 +24,7 @@ export const compareStrings = {
 export const guessStrings = {
   hiddenKeyLabel: 'Play the hidden switch',
   question: 'Which switch is this?',
-  hint: 'Tap the key to hear it again.',
+  hint: 'Tap the key to replay.',
   choicesLabel: 'Choices',
   selectFirst: 'Tap a choice to hear it',
   formatSubmit: (switchName: string): string => `It’s ${switchName}`,
@@ -55,8 +55,10 @@ export const tournamentStrings = {
   finish: 'Finish',
   formatWinnerCaption: (winCount: number, roundCount: number): string =>
     `Your favourite · won ${winCount} of ${formatQuantity(roundCount, 'round')}`,
-  formatCurrentSwitch: (switchName: string): string => `Currently uses ${switchName}`,
-  formatApplied: (switchName: string): string => `Uses your favourite, ${switchName}`,
+  formatCurrentSwitch: (switchName: string): string =>
+    `Currently uses ${switchName}`,
+  formatApplied: (switchName: string): string =>
+    `Uses your favourite, ${switchName}`,
   copyHint: 'Apply saves your own copy.',
   apply: 'Apply',
   openBoard: 'Try it out',

@@ -96,7 +96,10 @@ export function createGameStore(
       };
       const previousBestScore = getBestScore(gameScores.list(), grid);
       gameScores.put(record);
-      setPhase({ name: 'result', result: { record, round, previousBestScore } });
+      setPhase({
+        name: 'result',
+        result: { record, round, previousBestScore },
+      });
     },
     abandonRound: () => {
       if (isRoundInProgress(store.getState().phase)) {

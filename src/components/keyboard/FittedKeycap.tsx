@@ -2,7 +2,10 @@ import type { ComponentProps, ReactElement } from 'react';
 import { MeasuredBox } from '../controls/MeasuredBox';
 import { Keycap } from './Keycap';
 
-interface FittedKeycapProps extends Omit<ComponentProps<typeof Keycap>, 'size'> {
+interface FittedKeycapProps extends Omit<
+  ComponentProps<typeof Keycap>,
+  'size'
+> {
   /** In dp. */
   minSize: number;
 }

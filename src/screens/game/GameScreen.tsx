@@ -4,7 +4,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { IconButton } from '../../components/controls/IconButton';
 import { ScreenHeader } from '../../components/controls/ScreenHeader';
-import { Celebration } from '../../components/effects/Celebration';
+import { StageCelebration } from '../../components/effects/StageCelebration';
 import { SceneBackground } from '../../components/scenes/SceneBackground';
 import { isNewBestScore } from '../../domain/tapGame';
 import { useIsScreenActive } from '../../hooks/useIsScreenActive';
@@ -101,7 +101,7 @@ export function GameScreen(): ReactElement {
               isNewBestScore(
                 phase.result.record.score,
                 phase.result.previousBestScore,
-              ) && <Celebration />}
+              ) && <StageCelebration />}
           </View>
         </View>
       </ColorSchemeContext>
@@ -117,7 +117,7 @@ const styles = StyleSheet.create({
     flex: 2,
     width: '100%',
     maxWidth: MAX_CONTENT_WIDTH,
-    minHeight: 224,
+    minHeight: 240,
     maxHeight: 380,
     borderRadius: radii.lg,
     backgroundColor: COLORS.dark.card,

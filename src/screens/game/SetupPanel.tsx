@@ -24,7 +24,10 @@ export function SetupPanel({
   return (
     <>
       {wasAbandoned ? (
-        <Notice message={gameStrings.abandoned} testID="game-abandoned-notice" />
+        <Notice
+          message={gameStrings.abandoned}
+          testID="game-abandoned-notice"
+        />
       ) : (
         <AppText isCentered>{gameStrings.rules}</AppText>
       )}

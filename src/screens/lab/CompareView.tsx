@@ -10,6 +10,7 @@ import { spacing } from '../../styles/tokens';
 import { LabLayout } from './LabLayout';
 import { SlotButton } from './SlotButton';
 import { SwitchTester } from './SwitchTester';
+import { useIsCompact } from './useIsCompact';
 
 interface CompareViewProps {
   lab: LabStore;
@@ -17,6 +18,7 @@ interface CompareViewProps {
 
 export function CompareView({ lab }: CompareViewProps): ReactElement {
   const { slotBankIds, slotCount, selectedSlotIndex } = useStore(lab.store);
+  const isCompact = useIsCompact();
   const visibleBankIds = slotBankIds.slice(0, slotCount);
   const selectedBankId = slotBankIds[selectedSlotIndex];
 
@@ -50,7 +52,11 @@ export function CompareView({ lab }: CompareViewProps): ReactElement {
   );
 
   return (
-    <LabLayout sceneId="blueprint" stageFlex={1.15} stage={stage}>
+    <LabLayout
+      sceneId="blueprint"
+      stageFlex={isCompact ? 1.6 : 1.15}
+      stage={stage}
+    >
       <SegmentedRow
         label={compareStrings.slotCountLabel}
         values={COMPARE_SLOT_COUNTS}

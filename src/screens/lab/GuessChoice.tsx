@@ -15,6 +15,8 @@ export type ChoiceOutcome = 'correct' | 'wrong';
 
 interface GuessChoiceProps {
   bankId: BankId;
+  /** Puts each word of the name on its own line, so that all caps in a row have the same size. */
+  isNarrow: boolean;
   isSelected: boolean;
   /** Null until the round is answered, and for a choice that is neither the answer nor the hidden switch. */
   outcome: ChoiceOutcome | null;
@@ -29,6 +31,7 @@ const OUTCOME_ICONS = {
 
 export function GuessChoice({
   bankId,
+  isNarrow,
   isSelected,
   outcome,
   onPress,
@@ -54,9 +57,9 @@ export function GuessChoice({
         outcome && styles[outcome],
       ]}
     >
-      <FittedKeycap {...getSwitchCap(bankId)} minSize={28} />
+      <FittedKeycap {...getSwitchCap(bankId)} minSize={24} />
       <AppText variant="smallLabel" isCentered style={styles.name}>
-        {switchName}
+        {isNarrow ? switchName.replace(' ', '\n') : switchName}
       </AppText>
       {outcome && (
         <View style={styles.badge}>
@@ -74,8 +77,8 @@ const useStyles = createThemedStyles(colors => ({
   choice: {
     flex: 1,
     gap: spacing.xs,
+    padding: spacing.xs,
     paddingTop: spacing.sm,
-    paddingBottom: spacing.xs,
     borderRadius: radii.md,
     borderWidth: 2,
     borderColor: colors.fill,

@@ -55,7 +55,8 @@ export function GuessStatus({ round }: GuessStatusProps): ReactElement {
   const colors = useColors();
   const { isTablet } = useWindowLayout();
   const phoneSizeClass = useIsCompact() ? 'compact' : 'regular';
-  const { titleVariant, capSize } = SIZE_CLASSES[isTablet ? 'large' : phoneSizeClass];
+  const { titleVariant, capSize } =
+    SIZE_CLASSES[isTablet ? 'large' : phoneSizeClass];
   const { title, detail } = formatMessages(round);
   useEffect(
     () => AccessibilityInfo.announceForAccessibility(`${title} ${detail}`),
@@ -65,10 +66,7 @@ export function GuessStatus({ round }: GuessStatusProps): ReactElement {
   return (
     <View style={styles.status}>
       <View testID="lab-guess-message">
-        <AppText
-          variant={titleVariant}
-          role="heading"
-        >
+        <AppText variant={titleVariant} role="heading">
           {title}
         </AppText>
         <AppText variant="caption">{detail}</AppText>
@@ -79,9 +77,7 @@ export function GuessStatus({ round }: GuessStatusProps): ReactElement {
             key={index}
             size={capSize}
             material="abs"
-            color={
-              index < round.streak ? colors.accents.green : colors.border
-            }
+            color={index < round.streak ? colors.accents.green : colors.border}
             legend={index < round.streak ? CHECK_LEGEND : EMPTY_LEGEND}
           />
         ))}

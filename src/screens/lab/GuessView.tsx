@@ -1,11 +1,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
+import { AppText } from '../../components/controls/AppText';
 import { Button } from '../../components/controls/Button';
 import { getSoundBank } from '../../data/soundBanks';
 import { splitIntoChunks } from '../../domain/chunks';
-import { type GuessRound, isAnswerCorrect } from '../../domain/guessGame';
+import { type GuessRound, STREAK_TO_ADVANCE } from '../../domain/guessGame';
 import type { BankId } from '../../domain/soundBank';
+import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { guessStrings } from '../../localization/lab';
 import type { LabStore } from '../../stores/labStore';
 import { spacing } from '../../styles/tokens';
@@ -31,6 +33,7 @@ function getOutcome(round: GuessRound, bankId: BankId): ChoiceOutcome | null {
 
 export function GuessView({ lab }: GuessViewProps): ReactElement {
   const round = useStore(lab.store, state => state.guessRound);
+  const { isWide } = useWindowLayout();
   const auditionBank = useAudition();
   const { choiceBankIds, selectedBankId } = round;
   const columnCount = Math.ceil(Math.sqrt(choiceBankIds.length));
@@ -40,6 +43,7 @@ export function GuessView({ lab }: GuessViewProps): ReactElement {
       <GuessChoice
         key={bankId}
         bankId={bankId}
+        isNarrow={columnCount > 2 && !isWide}
         isSelected={bankId === selectedBankId}
         outcome={getOutcome(round, bankId)}
         onPress={() => {
@@ -58,46 +62,58 @@ export function GuessView({ lab }: GuessViewProps): ReactElement {
     </View>
   );
 
-  const footer = round.isAnswered ? (
-    <Button
-      label={guessStrings.nextRound}
-      onPress={lab.advanceGuessRound}
-      testID="lab-next-round-button"
-      style={styles.button}
-    />
-  ) : (
-    <Button
-      variant={selectedBankId ? 'primary' : 'secondary'}
-      label={
-        selectedBankId
-          ? guessStrings.formatSubmit(getSoundBank(selectedBankId).switchName)
-          : guessStrings.selectFirst
-      }
-      isDisabled={selectedBankId === null}
-      onPress={lab.submitAnswer}
-      testID="lab-answer-button"
-      style={styles.button}
-    />
-  );
+  function renderFooter(): ReactElement {
+    if (selectedBankId === null) {
+      return (
+        <AppText
+          variant="label"
+          color="secondaryText"
+          isCentered
+          style={styles.hint}
+        >
+          {guessStrings.selectFirst}
+        </AppText>
+      );
+    }
+    return round.isAnswered ? (
+      <Button
+        label={guessStrings.nextRound}
+        onPress={lab.advanceGuessRound}
+        testID="lab-next-round-button"
+        style={styles.button}
+      />
+    ) : (
+      <Button
+        label={guessStrings.formatSubmit(
+          getSoundBank(selectedBankId).switchName,
+        )}
+        onPress={lab.submitAnswer}
+        testID="lab-answer-button"
+        style={styles.button}
+      />
+    );
+  }
 
   return (
     <LabLayout
-      sceneId="nebula"
+      sceneId="slate"
       stageFlex={0.55}
       stage={stage}
-      isCelebrating={isAnswerCorrect(round)}
-      footer={footer}
+      isCelebrating={round.isAnswered && round.streak === STREAK_TO_ADVANCE}
+      footer={renderFooter()}
     >
       <View
         role="radiogroup"
         aria-label={guessStrings.choicesLabel}
         style={styles.grid}
       >
-        {splitIntoChunks(choiceBankIds, columnCount).map((bankIds, rowIndex) => (
-          <View key={rowIndex} style={styles.row}>
-            {bankIds.map(renderChoice)}
-          </View>
-        ))}
+        {splitIntoChunks(choiceBankIds, columnCount).map(
+          (bankIds, rowIndex) => (
+            <View key={rowIndex} style={styles.row}>
+              {bankIds.map(renderChoice)}
+            </View>
+          ),
+        )}
       </View>
     </LabLayout>
   );
@@ -107,5 +123,7 @@ const styles = StyleSheet.create({
   stage: { flexGrow: 1, flexDirection: 'row', gap: spacing.lg },
   grid: { flexGrow: 1, gap: spacing.sm },
   row: { flexGrow: 1, flexDirection: 'row', gap: spacing.sm },
+  // As tall as the button that replaces it.
+  hint: { flex: 1, paddingVertical: spacing.md },
   button: { flexGrow: 1 },
 });

@@ -9,6 +9,7 @@ import { useSoundBank } from '../../hooks/useSoundBank';
 import { guessStrings } from '../../localization/lab';
 import { createLabDesign, getSwitchCap, HIDDEN_SWITCH_CAP } from './labDesign';
 import { useAudition } from './useAudition';
+import { useIsCompact } from './useIsCompact';
 
 interface HiddenSwitchKeyProps {
   round: GuessRound;
@@ -19,6 +20,7 @@ export function HiddenSwitchKey({ round }: HiddenSwitchKeyProps): ReactElement {
   const { audioEngine, services, settings } = useRuntime();
   const { choiceBankIds, hiddenBankId, isAnswered } = round;
   const keyboardRef = useRef<KeyboardHandle>(null);
+  const isCompact = useIsCompact();
   const auditionBank = useAudition();
   const design = createLabDesign(
     isAnswered ? getSwitchCap(hiddenBankId) : HIDDEN_SWITCH_CAP,
@@ -50,11 +52,12 @@ export function HiddenSwitchKey({ round }: HiddenSwitchKeyProps): ReactElement {
       testArea="lab-hidden"
       formatKeyLabel={() => guessStrings.hiddenKeyLabel}
       onKeyPress={handleKeyPress}
-      style={styles.keyboard}
+      style={isCompact ? styles.compactKeyboard : styles.keyboard}
     />
   );
 }
 
 const styles = StyleSheet.create({
   keyboard: { flex: 1 },
+  compactKeyboard: { flex: 0.55 },
 });

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
-import { Celebration } from '../../components/effects/Celebration';
+import { StageCelebration } from '../../components/effects/StageCelebration';
 import { SceneBackground } from '../../components/scenes/SceneBackground';
 import { getScene, type SceneId } from '../../data/scenes';
 import { useWindowLayout } from '../../hooks/useWindowLayout';
@@ -42,7 +42,7 @@ export function LabLayout({
           >
             {stage}
           </ScrollView>
-          {isCelebrating && <Celebration />}
+          {isCelebrating && <StageCelebration />}
         </ColorSchemeContext>
       </View>
       <View style={styles.panel}>

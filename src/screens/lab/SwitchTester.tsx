@@ -7,6 +7,7 @@ import {
   withSequence,
   withTiming,
 } from 'react-native-reanimated';
+import { AppText } from '../../components/controls/AppText';
 import { PlayableKeyboard } from '../../components/keyboard/PlayableKeyboard';
 import { getSoundBank } from '../../data/soundBanks';
 import type { BankId } from '../../domain/soundBank';
@@ -19,6 +20,8 @@ import { WaveformChart } from './WaveformChart';
 
 interface SwitchTesterProps {
   bankId: BankId;
+  /** Shown above the waveforms. */
+  title?: string;
   testArea: string;
 }
 
@@ -42,6 +45,7 @@ function flashHighlight(highlight: SharedValue<number>): void {
 /** A playable key above the waveforms of its press and release. Testers share a row equally. */
 export function SwitchTester({
   bankId,
+  title,
   testArea,
 }: SwitchTesterProps): ReactElement {
   const styles = useStyles();
@@ -63,6 +67,11 @@ export function SwitchTester({
         style={styles.keyboard}
       />
       <View style={styles.charts}>
+        {title ? (
+          <AppText variant="smallLabel" numberOfLines={1} adjustsFontSizeToFit>
+            {title}
+          </AppText>
+        ) : null}
         <WaveformChart
           label={labStrings.directions.press}
           waveform={bank.pressWaveform}

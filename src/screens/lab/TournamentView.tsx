@@ -40,45 +40,39 @@ export function TournamentView({ lab }: TournamentViewProps): ReactElement {
     lab.pickSide(side);
   }
 
+  // The picks are on the stage, so that one tap too many cannot reach the winner's buttons.
   const stage = (
     <>
       <View style={[styles.row, styles.fill]}>
         {SIDES.map(side => (
-          <SwitchTester key={side} bankId={pair[side]} testArea={`lab-${side}`} />
+          <SwitchTester
+            key={side}
+            bankId={pair[side]}
+            title={tournamentStrings.formatSideName(
+              side,
+              getSoundBank(pair[side]).switchName,
+            )}
+            testArea={`lab-${side}`}
+          />
         ))}
       </View>
       <View style={styles.row}>
         {SIDES.map(side => (
-          <AppText
+          <Button
             key={side}
-            variant="smallLabel"
-            isCentered
-            testID={`lab-${side}-name-text`}
+            icon="heart"
+            label={tournamentStrings.formatPick(side)}
+            onPress={() => handlePick(side)}
+            testID={`lab-pick-${side}-button`}
             style={styles.column}
-          >
-            {tournamentStrings.formatSideName(
-              side,
-              getSoundBank(pair[side]).switchName,
-            )}
-          </AppText>
+          />
         ))}
       </View>
     </>
   );
 
-  const footer = SIDES.map(side => (
-    <Button
-      key={side}
-      icon="heart"
-      label={tournamentStrings.formatPick(side)}
-      onPress={() => handlePick(side)}
-      testID={`lab-pick-${side}-button`}
-      style={styles.column}
-    />
-  ));
-
   return (
-    <LabLayout sceneId="neon" stageFlex={1.1} stage={stage} footer={footer}>
+    <LabLayout sceneId="aurora" stageFlex={2.2} stage={stage}>
       <View style={[styles.row, styles.header]}>
         <View style={styles.column}>
           <AppText

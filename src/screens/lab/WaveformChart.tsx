@@ -69,7 +69,11 @@ export function WaveformChart({
           {renderEnvelope(colors.text)}
         </Animated.View>
       </View>
-      <AppText variant="caption" maxFontSizeMultiplier={1.3} style={styles.label}>
+      <AppText
+        variant="caption"
+        maxFontSizeMultiplier={1.3}
+        style={styles.label}
+      >
         {label}
       </AppText>
     </View>
@@ -79,5 +83,5 @@ export function WaveformChart({
 const styles = StyleSheet.create({
   chart: { flexGrow: 1 },
   plot: { flexGrow: 1, minHeight: 22 },
-  label: { position: 'absolute', top: -2, right: 0, fontSize: 11 },
+  label: { position: 'absolute', top: -4, right: 0, fontSize: 11 },
 });

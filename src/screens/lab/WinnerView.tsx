@@ -44,7 +44,10 @@ export function WinnerView({
     <>
       <View>
         <AppText variant="smallLabel" isCentered>
-          {tournamentStrings.formatWinnerCaption(winCount, roundWinnerIds.length)}
+          {tournamentStrings.formatWinnerCaption(
+            winCount,
+            roundWinnerIds.length,
+          )}
         </AppText>
         <AppText
           variant="largeTitle"
@@ -90,7 +93,7 @@ export function WinnerView({
 
   return (
     <LabLayout
-      sceneId="slate"
+      sceneId="nebula"
       stageFlex={1.5}
       stage={stage}
       isCelebrating
@@ -98,10 +101,12 @@ export function WinnerView({
     >
       <View style={styles.row}>
         <MeasuredBox
-          style={styles.column}
-          renderContent={size => <KeyboardThumbnail design={design} {...size} />}
+          style={styles.thumbnail}
+          renderContent={size => (
+            <KeyboardThumbnail design={design} {...size} />
+          )}
         />
-        <View style={[styles.column, styles.text]}>
+        <View style={styles.text}>
           <AppText variant="heading">{design.name}</AppText>
           <AppText
             variant="smallLabel"
@@ -126,7 +131,7 @@ export function WinnerView({
 
 const styles = StyleSheet.create({
   row: { flexGrow: 1, flexDirection: 'row', gap: spacing.md },
-  column: { flex: 1 },
-  text: { justifyContent: 'center' },
+  thumbnail: { flex: 2 },
+  text: { flex: 3, justifyContent: 'center', gap: spacing.xs },
   button: { flexGrow: 1 },
 });
