@@ -13,10 +13,13 @@ const OUTAGE_SQLSTATE_PATTERN = /^(08|25006|28|3D|40|53|55|57|58)/;
 
 export class DatabaseUnavailableError extends Error {}
 
+/** SQL text, or a named statement that each connection parses and plans only once. */
+export type Statement = string | { name: string; text: string };
+
 export interface Database {
   /** Runs one statement in its own transaction, and resolves with its rows after the commit. */
   runQuery<Row extends QueryResultRow>(
-    sql: string,
+    statement: Statement,
     values?: unknown[],
   ): Promise<Row[]>;
   close(): Promise<void>;
@@ -46,11 +49,11 @@ export function openDatabase(
 
   return {
     async runQuery<Row extends QueryResultRow>(
-      sql: string,
+      statement: Statement,
       values?: unknown[],
     ): Promise<Row[]> {
       try {
-        return (await pool.query<Row>(sql, values)).rows;
+        return (await pool.query<Row>(statement, values)).rows;
       } catch (error) {
         throw isOutage(error)
           ? new DatabaseUnavailableError('PostgreSQL is unavailable', {

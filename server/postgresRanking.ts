@@ -1,7 +1,7 @@
 import { createHash, randomBytes } from 'node:crypto';
 import type { Leaderboard } from '../src/domain/ranking';
 import type { RankingService } from '../src/services/ranking';
-import type { Database } from './database';
+import type { Database, Statement } from './database';
 import { isOffensiveName } from './offensiveNames';
 import {
   assertPlausible,
@@ -10,7 +10,7 @@ import {
 } from './rankingRules';
 import {
   GAME_LEADERBOARD_SQL,
-  SUBMIT_WEEKLY_SQL,
+  SUBMIT_WEEKLY_STATEMENT,
   WEEKLY_LEADERBOARD_SQL,
 } from './rankingSql';
 
@@ -25,13 +25,13 @@ export function createPostgresRanking(
   database: Database,
   getDate: () => Date,
 ): RankingService {
-  /** Runs `sql`, which takes the id hash as $1 and returns a row if the player exists. */
+  /** Runs `statement`, which takes the id hash as $1 and returns a row if the player exists. */
   async function writePlayer(
-    sql: string,
+    statement: Statement,
     playerId: string,
     values: unknown[] = [],
   ): Promise<void> {
-    const rows = await database.runQuery(sql, [
+    const rows = await database.runQuery(statement, [
       hashPlayerId(playerId),
       ...values,
     ]);
@@ -64,7 +64,7 @@ export function createPostgresRanking(
     async submitWeekly(playerId, submission) {
       assertPlausible(submission, getDate());
       const { week, taps, bestScores } = submission;
-      await writePlayer(SUBMIT_WEEKLY_SQL, playerId, [
+      await writePlayer(SUBMIT_WEEKLY_STATEMENT, playerId, [
         week,
         taps,
         bestScores[2],

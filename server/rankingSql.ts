@@ -5,7 +5,7 @@ import { LEADERBOARD_SIZE, MAX_WEEK_AGE_DAYS } from '../src/domain/ranking';
  * player exists. A score only ever rises, so repeated and reordered submissions are harmless.
  * The row lock orders the statement against the player's other submissions and deletion.
  */
-export const SUBMIT_WEEKLY_SQL = `
+const SUBMIT_WEEKLY_SQL = `
   WITH player AS (
     SELECT player_key FROM players WHERE id_hash = $1 FOR NO KEY UPDATE
   ), upserted_taps AS (
@@ -29,9 +29,15 @@ export const SUBMIT_WEEKLY_SQL = `
   )
   SELECT FROM player`;
 
+/** Named, because parsing and planning it costs more than running it. */
+export const SUBMIT_WEEKLY_STATEMENT = {
+  name: 'submit_weekly',
+  text: SUBMIT_WEEKLY_SQL,
+};
+
 /**
  * $1 value of `boardColumn`, $2 id hash or null. One statement reads one snapshot, so the own
- * rank always agrees with the rows. Both counts are index-only range scans.
+ * rank always agrees with the rows.
  */
 function buildLeaderboardSql(table: string, boardColumn: string): string {
   return `
@@ -50,11 +56,8 @@ function buildLeaderboardSql(table: string, boardColumn: string): string {
       SELECT
         1 + (
           SELECT count(*) FROM ${table}
-          WHERE ${boardColumn} = $1 AND score > own.score
-        ) + (
-          SELECT count(*) FROM ${table}
-          WHERE ${boardColumn} = $1 AND score = own.score
-            AND sequence_number < own.sequence_number
+          WHERE ${boardColumn} = $1 AND score >= own.score
+            AND (score > own.score OR sequence_number < own.sequence_number)
         ) AS rank,
         name, score
       FROM players JOIN ${table} AS own USING (player_key)

@@ -8,20 +8,17 @@ CREATE TABLE players (
 -- Breaks ties: of two equal scores, the one that was recorded first ranks higher.
 CREATE SEQUENCE score_sequence;
 
--- A rank is an index-only count, which is fast only on vacuumed pages. Both score tables are
--- therefore vacuumed after a fixed number of writes instead of a share of their size.
+-- The by_score indexes omit sequence_number on purpose. With it, a rank is counted by an index-only
+-- scan, which fetches a heap page per row once writes have cleared the visibility map. Without it,
+-- the count reads each heap page once, and deduplication keeps the indexes small.
 CREATE TABLE weekly_taps (
   player_key bigint NOT NULL REFERENCES players ON DELETE CASCADE,
   week date NOT NULL,
   score integer NOT NULL CHECK (score > 0),
   sequence_number bigint NOT NULL DEFAULT nextval('score_sequence'),
   PRIMARY KEY (player_key, week)
-) WITH (
-  autovacuum_vacuum_scale_factor = 0,
-  autovacuum_vacuum_threshold = 1000,
-  autovacuum_vacuum_insert_scale_factor = 0
 );
-CREATE INDEX weekly_taps_by_rank ON weekly_taps (week, score DESC, sequence_number);
+CREATE INDEX weekly_taps_by_score ON weekly_taps (week, score);
 
 CREATE TABLE game_scores (
   player_key bigint NOT NULL REFERENCES players ON DELETE CASCADE,
@@ -29,9 +26,5 @@ CREATE TABLE game_scores (
   score integer NOT NULL CHECK (score > 0),
   sequence_number bigint NOT NULL DEFAULT nextval('score_sequence'),
   PRIMARY KEY (player_key, grid)
-) WITH (
-  autovacuum_vacuum_scale_factor = 0,
-  autovacuum_vacuum_threshold = 1000,
-  autovacuum_vacuum_insert_scale_factor = 0
 );
-CREATE INDEX game_scores_by_rank ON game_scores (grid, score DESC, sequence_number);
+CREATE INDEX game_scores_by_score ON game_scores (grid, score);
