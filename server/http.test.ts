@@ -130,6 +130,15 @@ describe('invalid requests', () => {
     expect(response.statusCode).toBe(400);
   });
 
+  it('ignores the authorization header of a route that takes no token', async () => {
+    const server = await createTestServer();
+    const response = await server.inject({
+      url: '/health',
+      headers: { authorization: 'Basic abc' },
+    });
+    expect(response.statusCode).toBe(200);
+  });
+
   it('never answers an arbitrary submission field with a server error', async () => {
     const server = await createTestServer({
       REQUESTS_PER_PLAYER_PER_MINUTE: '1000',

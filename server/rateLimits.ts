@@ -1,13 +1,14 @@
 import rateLimit from '@fastify/rate-limit';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import type { ServerConfig } from './config';
-import { getBearerToken } from './routes';
+import { authorizationSchema } from './routes';
 
 type RequestWithPlayerId = FastifyRequest<{ Params: { playerId?: string } }>;
 
 function getPlayerId(request: FastifyRequest): string | null {
-  const { params } = request as RequestWithPlayerId;
-  return params.playerId ?? getBearerToken(request);
+  const { params, headers } = request as RequestWithPlayerId;
+  const bearerToken = authorizationSchema.safeParse(headers.authorization).data;
+  return params.playerId ?? bearerToken ?? null;
 }
 
 /** Limits every request by address, joins by address, and a player's requests by playerId. */

@@ -1,4 +1,4 @@
-import type { FastifyInstance, FastifyRequest } from 'fastify';
+import type { FastifyInstance } from 'fastify';
 import { z } from 'zod';
 import {
   getRankingWeek,
@@ -13,15 +13,11 @@ interface PlayerRoute {
 }
 
 const BEARER_PREFIX_PATTERN = /^Bearer +/i;
-const authorizationSchema = z
+export const authorizationSchema = z
   .string()
   .regex(BEARER_PREFIX_PATTERN, 'Expected "Authorization: Bearer <playerId>"')
   .transform(header => header.replace(BEARER_PREFIX_PATTERN, ''))
   .optional();
-
-export function getBearerToken(request: FastifyRequest): string | null {
-  return authorizationSchema.parse(request.headers.authorization) ?? null;
-}
 
 export function registerRankingRoutes(
   app: FastifyInstance,
@@ -51,7 +47,7 @@ export function registerRankingRoutes(
       query.kind === 'weekly'
         ? { kind: 'weekly', week: query.week ?? getRankingWeek(utcDate) }
         : query,
-      getBearerToken(request),
+      authorizationSchema.parse(request.headers.authorization) ?? null,
     );
   });
 
