@@ -7,6 +7,8 @@ it.each([
   'Cummings', 'Dick Smith', 'Dikshit', 'Fagan', 'Fukuda', 'Hancock', 'Matsushita', 'McCoon',
   'Nigel', 'Nigeria', 'Pakistan', 'Penistone', 'Pissarro', 'Pornchai', 'Raccoon', 'Scunthorpe',
   'Shiitake', 'Shital', 'Spicy', 'Sussex', 'Van Dyke', 'Wankhede', 'J R R Tolkien',
+  'Abbos', 'Airlangga', 'Bích Ngọc', 'Dicky', 'Dildora', 'Liebich', 'Lingga', 'Nazián', 'Ngoc Bich',
+  'Rangga', 'Spicák',
 ])('accepts the ordinary name %s', name => {
   expect(isOffensiveName(name)).toBe(false);
 });
@@ -15,7 +17,7 @@ it.each([
 it.each([
   'xxniggerxx', 'n1gger', 'N I G G A', 'f4ggot', 'BigFaggot', 'kike', 'Chinks', 'tranny 99',
   'retarded', 'wetback', 'motherfucker', 'fuuuck', 'fucking Bob', 'ｆｕｃｋ', 'bullshit', 'dickhead',
-  'asshole', 'cocksucker', 'bitches', 'fuck123', 'FuckThis',
+  'asshole', 'cocksucker', 'bitches', 'fuck123', 'FuckThis', 'fu\u200cck', 'nazi88', 'ngga',
 ])('refuses %s', name => {
   expect(isOffensiveName(name)).toBe(true);
 });

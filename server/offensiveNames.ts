@@ -4,9 +4,24 @@ import {
   type MatchPayload,
   RegExpMatcher,
 } from 'obscenity';
+import { JOINER_PATTERN } from '../src/domain/playerName';
 
+/** Parts of ordinary names that the dataset takes for variants of UNAMBIGUOUS_TERMS: Rangga, Bích, Dildora. */
+const NAME_FRAGMENTS = [
+  'angga',
+  'engga',
+  'ingga',
+  'ongga',
+  'ungga',
+  'bich',
+  'bích',
+  'dildor',
+];
+
+const { blacklistedTerms, whitelistedTerms = [] } = englishDataset.build();
 const matcher = new RegExpMatcher({
-  ...englishDataset.build(),
+  blacklistedTerms,
+  whitelistedTerms: [...whitelistedTerms, ...NAME_FRAGMENTS],
   ...englishRecommendedTransformers,
 });
 
@@ -24,14 +39,15 @@ const PREFIX_PATTERN = /^(|big|bull|dip|dumb|jack|mother|x+)$/;
 const SUFFIX_PATTERN =
   /^(.?(ed|ing|y)|(|.?er|.?ot|e|face|head|hole|s?ucker)s?|you|x+)$/;
 /** Whole words that the dataset flags although they are given names. */
-const GIVEN_NAMES = new Set(['abo', 'dick']);
-/** Whole words that the dataset lacks. */
+const GIVEN_NAMES = new Set(['abbos', 'abo', 'dick', 'dickey', 'dicky']);
+/** Whole words that the dataset lacks. `\b` would end a word at any non-ASCII letter. */
 const ADDITIONAL_WORDS_PATTERN =
-  /\b(coon|gook|hitler|nazi|paki|spic|wetback)s?\b/;
+  /(?<!\p{L})(coon|gook|hitler|nazi|paki|spic|wetback)s?(?!\p{L})/u;
 
-/** Lower-cases `name`, joins spaced-out letters ("a b c") and splits camel case. */
+/** Lower-cases `name`, removes joiners, joins spaced-out letters ("a b c") and splits camel case. */
 function normalizeWords(name: string): string {
   return name
+    .replace(JOINER_PATTERN, '')
     .replace(/(?<=\b\w) +(?=\w\b)/g, '')
     .replace(/(?<=\p{Ll}{2})(?=\p{Lu}\p{Ll})/gu, ' ')
     .toLowerCase();

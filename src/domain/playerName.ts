@@ -6,25 +6,37 @@ export const MAX_NAME_LENGTH = 16;
 
 export type NameViolation = 'too_short' | 'too_long' | 'invalid_characters';
 
-/** Four marks on a letter cover every script and stop marks from stacking into other rows. */
-const NAME_PATTERN = /^(?:\p{L}\p{M}{0,4}|\p{Nd}| )*$/u;
+/** The zero-width non-joiner and joiner. Persian, Kurdish and Sinhala spelling requires them. */
+export const JOINER_PATTERN = /\u200c|\u200d/g;
+/** Four marks or joiners on a letter cover every script and stop marks from stacking into other rows. */
+const NAME_PATTERN = /^(?:\p{L}(?:\p{M}|\u200c|\u200d){0,4}|\p{Nd}| )*$/u;
 /** Unicode classifies some invisible code points, such as the Hangul filler, as letters. */
 const INVISIBLE_PATTERN = /\p{Default_Ignorable_Code_Point}/u;
 const MARK_PATTERN = /\p{M}/gu;
 
-/** Normalises a name. `findNameViolation` checks the result. */
-export const normalizedNameSchema = z.string().trim().normalize('NFC');
+/** Normalises a name, including the wide space of Japanese keyboards. `findNameViolation` checks the result. */
+export const normalizedNameSchema = z
+  .string()
+  .overwrite(name => name.replace(/\p{Zs}+/gu, ' '))
+  .trim()
+  .normalize('NFC');
 
-/** Returns the rule that the normalised `name` breaks. A letter and its marks count as one. */
+const countCodePoints = (text: string): number => Array.from(text).length;
+
+/**
+ * Returns the rule that the normalised `name` breaks. Marks count towards the minimum length,
+ * because Indic scripts write vowels with them, and do not count towards the maximum.
+ */
 export function findNameViolation(name: string): NameViolation | null {
-  if (!NAME_PATTERN.test(name) || INVISIBLE_PATTERN.test(name)) {
+  const visibleName = name.replace(JOINER_PATTERN, '');
+  if (!NAME_PATTERN.test(name) || INVISIBLE_PATTERN.test(visibleName)) {
     return 'invalid_characters';
   }
-  const characterCount = Array.from(name.replace(MARK_PATTERN, '')).length;
-  if (characterCount < MIN_NAME_LENGTH) {
+  if (countCodePoints(visibleName) < MIN_NAME_LENGTH) {
     return 'too_short';
   }
-  return characterCount > MAX_NAME_LENGTH ? 'too_long' : null;
+  const baseCharacters = visibleName.replace(MARK_PATTERN, '');
+  return countCodePoints(baseCharacters) > MAX_NAME_LENGTH ? 'too_long' : null;
 }
 
 // At most 6 letters each, so that two words and two digits fit MAX_NAME_LENGTH.
