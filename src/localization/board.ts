@@ -1,9 +1,7 @@
-import { formatQuantity } from './format';
+import { formatTapsToday, formatTapsTodayUnit } from './format';
 
 export const boardStrings = {
   formatEdit: (name: string): string => `Edit ${name} in Studio`,
-  formatTapUnit: (taps: number): string =>
-    taps === 1 ? 'tap today' : 'taps today',
-  formatTapsToday: (taps: number): string =>
-    `${formatQuantity(taps, 'tap')} today`,
+  formatTapUnit: formatTapsTodayUnit,
+  formatTapsToday,
 };

@@ -16,3 +16,12 @@ export function formatQuantity(
 export function formatPercent(percent: number): string {
   return `${percent}%`;
 }
+
+/** The caption beside a count that is shown on its own. */
+export function formatTapsTodayUnit(taps: number): string {
+  return taps === 1 ? 'tap today' : 'taps today';
+}
+
+export function formatTapsToday(taps: number): string {
+  return `${formatCount(taps)} ${formatTapsTodayUnit(taps)}`;
+}

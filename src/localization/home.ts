@@ -1,4 +1,4 @@
-import { formatCount, formatQuantity } from './format';
+import { formatCount, formatTapsToday, formatTapsTodayUnit } from './format';
 
 export const homeStrings = {
   picks: 'Today’s picks',
@@ -10,8 +10,7 @@ export const homeStrings = {
   recentsEmpty: 'The last ten keyboards you open wait for you here.',
   refreshLegend: '30s',
   refreshLabel: 'Refresh: a 30-second break',
-  formatTodayUnit: (taps: number): string =>
-    taps === 1 ? 'tap today' : 'taps today',
+  formatTodayUnit: formatTapsTodayUnit,
   formatGoalProgress: (weekTaps: number, goal: number): string =>
     weekTaps >= goal
       ? `Goal reached · ${formatCount(weekTaps)} this week`
@@ -21,5 +20,5 @@ export const homeStrings = {
     weekTaps: number,
     goal: number,
   ): string =>
-    `${formatQuantity(todayTaps, 'tap')} today, ${formatCount(weekTaps)} of ${formatCount(goal)} this week. Open Records`,
+    `${formatTapsToday(todayTaps)}, ${formatCount(weekTaps)} of ${formatCount(goal)} this week. Open Records`,
 };

@@ -11,7 +11,7 @@ export const keyboardTypeNames: Record<KeyboardType, string> = {
 
 export const soundStrings = {
   switchPickerLabel: 'Switch',
-  decodeFailed: 'Couldn’t load that sound. Try again, or pick another switch.',
+  decodeFailed: 'Couldn’t load that sound. Please try again.',
   playbackFailed:
     'Sound couldn’t start. If you’re on a call, try again when it ends.',
 };

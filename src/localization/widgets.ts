@@ -1,10 +1,10 @@
-import { boardStrings } from './board';
+import { formatTapsToday, formatTapsTodayUnit } from './format';
 
 export const widgetStrings = {
   playHint: 'Tap to play',
-  formatTapCaption: boardStrings.formatTapUnit,
+  formatTapCaption: formatTapsTodayUnit,
   formatRefreshLabel: (tapCount: number): string =>
-    `${boardStrings.formatTapsToday(tapCount)}. Start a 30-second refresh.`,
+    `${formatTapsToday(tapCount)}. Start a 30-second refresh.`,
   formatBoardLabel: (tapCount: number, designName: string): string =>
-    `${boardStrings.formatTapsToday(tapCount)}. Open ${designName}.`,
+    `${formatTapsToday(tapCount)}. Open ${designName}.`,
 };
