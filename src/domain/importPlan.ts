@@ -1,3 +1,4 @@
+import type { Design } from './design';
 import type { Settings } from './settings';
 import type { UserData } from './userData';
 
@@ -36,6 +37,16 @@ function selectChanges<Item>(
   return [...changes.values()];
 }
 
+/** An export has no photos, so an imported edit keeps the stored photo unless it changed the scene. */
+function keepStoredPhoto(
+  design: Design,
+  storedDesign: Design | undefined,
+): Design {
+  return storedDesign?.sceneId === design.sceneId
+    ? { ...design, scenePhotoUri: storedDesign.scenePhotoUri }
+    : design;
+}
+
 /** The weekly goal is derived from the tap history, so it is not a preference. */
 function serializePreferences(settings: Settings): string {
   return JSON.stringify(
@@ -46,6 +57,9 @@ function serializePreferences(settings: Settings): string {
 
 /** Merges `imported` into `stored`. Importing the same file again changes nothing. */
 export function planImport(stored: UserData, imported: UserData): ImportPlan {
+  const storedDesigns = new Map(
+    stored.designs.map(design => [design.id, design]),
+  );
   const changes: UserData = {
     settings: imported.settings,
     designs: selectChanges(
@@ -53,7 +67,7 @@ export function planImport(stored: UserData, imported: UserData): ImportPlan {
       imported.designs,
       design => design.id,
       design => Date.parse(design.updatedAt),
-    ),
+    ).map(design => keepStoredPhoto(design, storedDesigns.get(design.id))),
     favorites: selectChanges(
       stored.favorites,
       imported.favorites,
@@ -83,10 +97,9 @@ export function planImport(stored: UserData, imported: UserData): ImportPlan {
       score => score.id,
     ),
   };
-  const storedDesignIds = new Set(stored.designs.map(design => design.id));
   const storedTaps = new Map(stored.dailyTaps.map(day => [day.date, day.taps]));
   const updatedDesignCount = changes.designs.filter(design =>
-    storedDesignIds.has(design.id),
+    storedDesigns.has(design.id),
   ).length;
 
   return {

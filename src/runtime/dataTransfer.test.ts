@@ -6,6 +6,7 @@ import { MAX_IMPORT_BYTES, parseExport } from '../domain/exportFile';
 import { importStrings } from '../localization/dataImport';
 import { readUserData } from '../stores/userStores';
 import { applyImport, exportData, prepareImport } from './dataTransfer';
+import { startWeeklyGoalUpdates } from './weeklyGoalUpdates';
 
 const SAMPLE = {
   ...createSampleData(TODAY),
@@ -125,6 +126,53 @@ test('a design edited after the export keeps its edit', async () => {
   ).toEqual(designs);
 });
 
+test('taps made while the preview is open survive the import', async () => {
+  const text = await exportSeed({ dailyTaps: [{ date: TODAY, taps: 1 }] });
+  const { runtime, prepared } = await pickText(text);
+  runtime.dailyTaps.put({ date: TODAY, taps: 50 });
+
+  applyImport(runtime, prepared.plan);
+
+  expect(runtime.dailyTaps.list()).toEqual([{ date: TODAY, taps: 50 }]);
+});
+
+test.each([
+  ['keeps its photo', null, 'photo_1.jpg'],
+  ['takes a preset scene chosen there', 'meadow', null],
+])(
+  'a design edited on another device %s',
+  async (_, sceneId, expectedPhoto) => {
+    const storedDesign = {
+      ...SAMPLE_DESIGN,
+      sceneId: null,
+      scenePhotoUri: 'photo_1.jpg',
+    };
+    const text = await exportSeed({
+      designs: [
+        { ...storedDesign, sceneId, updatedAt: '2027-04-01T00:00:00.000Z' },
+      ],
+    });
+
+    const { designs } = await importText(text, { designs: [storedDesign] });
+
+    expect(designs).toMatchObject([{ sceneId, scenePhotoUri: expectedPhoto }]);
+  },
+);
+
+test('the weekly goal follows the merged history instead of the file', async () => {
+  const text = await exportSeed({
+    settings: { weeklyGoal: 500, weeklyGoalDate: '2027-03-08' },
+  });
+  const { runtime, prepared } = await pickText(text, {
+    dailyTaps: [{ date: '2027-03-01', taps: 12_000 }],
+  });
+  startWeeklyGoalUpdates(runtime);
+
+  applyImport(runtime, prepared.plan);
+
+  expect(runtime.settings.get().weeklyGoal).toBe(3300);
+});
+
 test('an import on a full disk changes nothing', async () => {
   const { runtime, switches, prepared } = await pickText(await exportSeed());
   const expectedData = readUserData(runtime);
@@ -191,6 +239,18 @@ test('an oversized file is refused without being read', async () => {
     error: { cause: 'tooLarge' },
   });
   expect(readText).not.toHaveBeenCalled();
+});
+
+test('an oversized file that reports no size is refused', async () => {
+  const { runtime, services } = createTestRuntime();
+  services.files.pickJsonFile = async () => ({
+    byteCount: undefined,
+    readText: async () => 'x'.repeat(MAX_IMPORT_BYTES + 1),
+  });
+
+  expect(await prepareImport(runtime)).toEqual({
+    error: { cause: 'tooLarge' },
+  });
 });
 
 test('a file that fails to read is reported as unreadable', async () => {

@@ -33,7 +33,11 @@ async function pickExport(files: FileService): Promise<ParsedExport | null> {
     if ((file.byteCount ?? 0) > MAX_IMPORT_BYTES) {
       return { error: { cause: 'tooLarge' } };
     }
-    return parseExport(await file.readText());
+    const text = await file.readText();
+    // Covers a provider that reports no size. UTF-8 takes at least one byte per code unit.
+    return text.length > MAX_IMPORT_BYTES
+      ? { error: { cause: 'tooLarge' } }
+      : parseExport(text);
   } catch {
     return { error: { cause: 'unreadable' } };
   }
@@ -61,5 +65,8 @@ export async function prepareImport(
 
 /** Writes the whole plan, or returns false and changes nothing. */
 export function applyImport(runtime: Runtime, plan: ImportPlan): boolean {
-  return runtime.database.writeAll(toUserEntries(runtime, plan.changes));
+  // A link can open another screen during the preview, so the stored data may have changed.
+  runtime.tapCounter.flushTaps();
+  const { changes } = planImport(readUserData(runtime), plan.changes);
+  return runtime.database.writeAll(toUserEntries(runtime, changes));
 }

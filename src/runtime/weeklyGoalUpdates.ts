@@ -1,9 +1,9 @@
-import { getWeekStart, MONDAY } from '../domain/calendar';
+import { type DateKey, getWeekStart, MONDAY } from '../domain/calendar';
 import { computeWeeklyGoal } from '../domain/weeklyGoal';
 import { combineSubscriptions, type Unsubscribe } from '../services/emitter';
 import type { Runtime } from './createRuntime';
 
-/** Recomputes the goal on the first open on or after each Monday. */
+/** Recomputes the goal on the first open on or after each Monday, and after an import or "delete all". */
 export function startWeeklyGoalUpdates({
   dailyTaps,
   database,
@@ -11,21 +11,27 @@ export function startWeeklyGoalUpdates({
   tapCounter,
   today,
 }: Runtime): Unsubscribe {
-  function updateGoal(): void {
-    const monday = getWeekStart(today.store.getState(), MONDAY);
-    if (settings.get().weeklyGoalDate !== monday) {
-      tapCounter.flushTaps();
-      const weeklyGoal = computeWeeklyGoal(
-        dailyTaps.store.getState().items,
-        monday,
-      );
-      settings.set({ ...settings.get(), weeklyGoal, weeklyGoalDate: monday });
+  const getMonday = (): DateKey => getWeekStart(today.store.getState(), MONDAY);
+
+  function recomputeGoal(): void {
+    tapCounter.flushTaps();
+    const weeklyGoalDate = getMonday();
+    const weeklyGoal = computeWeeklyGoal(
+      dailyTaps.store.getState().items,
+      weeklyGoalDate,
+    );
+    settings.set({ ...settings.get(), weeklyGoal, weeklyGoalDate });
+  }
+
+  function recomputeGoalInNewWeek(): void {
+    if (settings.get().weeklyGoalDate !== getMonday()) {
+      recomputeGoal();
     }
   }
 
-  updateGoal();
+  recomputeGoalInNewWeek();
   return combineSubscriptions(
-    today.store.subscribe(updateGoal),
-    database.subscribeToReload(updateGoal),
+    today.store.subscribe(recomputeGoalInNewWeek),
+    database.subscribeToReload(recomputeGoal),
   );
 }
