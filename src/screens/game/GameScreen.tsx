@@ -17,7 +17,7 @@ import { createGameStore, isRoundInProgress } from '../../stores/gameStore';
 import { COLORS } from '../../styles/colors';
 import { SECTION_ICONS } from '../../styles/sections';
 import { ColorSchemeContext } from '../../styles/theme';
-import { MAX_CONTENT_WIDTH, radii, spacing } from '../../styles/tokens';
+import { radii, spacing } from '../../styles/tokens';
 import { CountInPanel } from './CountInPanel';
 import { GameBoard } from './GameBoard';
 import { ResultPanel } from './ResultPanel';
@@ -116,9 +116,9 @@ const styles = StyleSheet.create({
   panel: {
     flex: 2,
     width: '100%',
-    maxWidth: MAX_CONTENT_WIDTH,
+    maxWidth: 520,
     minHeight: 240,
-    maxHeight: 380,
+    maxHeight: 340,
     borderRadius: radii.lg,
     backgroundColor: COLORS.dark.card,
   },

@@ -1,12 +1,10 @@
 import type { ReactElement } from 'react';
 import { AppText } from '../../components/controls/AppText';
 import { MeasuredBox } from '../../components/controls/MeasuredBox';
-import { Touchable } from '../../components/controls/Touchable';
+import { RadioTile } from '../../components/controls/RadioTile';
 import { KeyboardThumbnail } from '../../components/keyboard/KeyboardThumbnail';
 import type { GameGrid } from '../../domain/records';
 import { gameStrings } from '../../localization/game';
-import { createThemedStyles } from '../../styles/theme';
-import { radii, spacing } from '../../styles/tokens';
 import { createGameDesign, EXAMPLE_LIT_KEYS } from './gameDesign';
 import { useBestScore } from './useBestScore';
 
@@ -24,17 +22,14 @@ export function GridOption({
   isSelected,
   onPress,
 }: GridOptionProps): ReactElement {
-  const styles = useStyles();
   const bestScore = useBestScore(grid);
   const design = createGameDesign(grid, EXAMPLE_LIT_KEYS[grid]);
   return (
-    <Touchable
-      role="radio"
-      aria-checked={isSelected}
+    <RadioTile
+      isSelected={isSelected}
       label={gameStrings.formatGridOption(grid, bestScore)}
       onPress={onPress}
       testID={`game-grid-option-${grid}`}
-      style={[styles.option, isSelected && styles.selected]}
     >
       <MeasuredBox
         renderContent={size =>
@@ -49,21 +44,6 @@ export function GridOption({
       <AppText variant="caption" color="secondaryText" isCentered>
         {gameStrings.formatBest(bestScore)}
       </AppText>
-    </Touchable>
+    </RadioTile>
   );
 }
-
-const useStyles = createThemedStyles(colors => ({
-  option: {
-    flex: 1,
-    padding: spacing.sm,
-    borderRadius: radii.md,
-    borderWidth: 2,
-    borderColor: colors.fill,
-    backgroundColor: colors.fill,
-  },
-  selected: {
-    borderColor: colors.primary,
-    backgroundColor: colors.primaryFill,
-  },
-}));

@@ -2,13 +2,14 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../../components/controls/AppText';
 import { Icon } from '../../components/controls/Icon';
-import { Touchable } from '../../components/controls/Touchable';
+import { RadioTile } from '../../components/controls/RadioTile';
 import { FittedKeycap } from '../../components/keyboard/FittedKeycap';
 import { getSoundBank } from '../../data/soundBanks';
 import type { BankId } from '../../domain/soundBank';
+import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { guessStrings } from '../../localization/lab';
 import { createThemedStyles, useColors } from '../../styles/theme';
-import { radii, spacing } from '../../styles/tokens';
+import { spacing } from '../../styles/tokens';
 import { getSwitchCap } from './labDesign';
 
 export type ChoiceOutcome = 'correct' | 'wrong';
@@ -39,11 +40,11 @@ export function GuessChoice({
 }: GuessChoiceProps): ReactElement {
   const styles = useStyles();
   const colors = useColors();
+  const { isTablet } = useWindowLayout();
   const { switchName } = getSoundBank(bankId);
   return (
-    <Touchable
-      role="radio"
-      aria-checked={isSelected}
+    <RadioTile
+      isSelected={isSelected}
       label={
         outcome
           ? guessStrings.formatChoiceLabel[outcome](switchName)
@@ -51,14 +52,14 @@ export function GuessChoice({
       }
       onPress={onPress}
       testID={testID}
-      style={[
-        styles.choice,
-        isSelected && styles.selected,
-        outcome && styles[outcome],
-      ]}
+      style={[styles.choice, outcome && styles[outcome]]}
     >
       <FittedKeycap {...getSwitchCap(bankId)} minSize={24} />
-      <AppText variant="smallLabel" isCentered style={styles.name}>
+      <AppText
+        variant={isTablet ? 'heading' : 'smallLabel'}
+        isCentered
+        style={!isTablet && styles.name}
+      >
         {isNarrow ? switchName.replace(' ', '\n') : switchName}
       </AppText>
       {outcome && (
@@ -69,24 +70,15 @@ export function GuessChoice({
           />
         </View>
       )}
-    </Touchable>
+    </RadioTile>
   );
 }
 
 const useStyles = createThemedStyles(colors => ({
   choice: {
-    flex: 1,
     gap: spacing.xs,
-    padding: spacing.xs,
-    paddingTop: spacing.sm,
-    borderRadius: radii.md,
-    borderWidth: 2,
-    borderColor: colors.fill,
-    backgroundColor: colors.fill,
-  },
-  selected: {
-    borderColor: colors.primary,
-    backgroundColor: colors.primaryFill,
+    paddingHorizontal: spacing.xs,
+    paddingBottom: spacing.xs,
   },
   correct: { borderColor: colors.success, backgroundColor: colors.successFill },
   wrong: { borderColor: colors.danger, backgroundColor: colors.dangerFill },

@@ -23,9 +23,9 @@ interface GuessStatusProps {
 const CHECK_LEGEND: Legend = { type: 'icon', value: 'check' };
 
 const SIZE_CLASSES = {
-  compact: { titleVariant: 'label', capSize: 26 },
-  regular: { titleVariant: 'title', capSize: 44 },
-  large: { titleVariant: 'largeTitle', capSize: 72 },
+  compact: { titleVariant: 'label', detailVariant: 'caption', capSize: 26 },
+  regular: { titleVariant: 'title', detailVariant: 'caption', capSize: 44 },
+  large: { titleVariant: 'largeTitle', detailVariant: 'heading', capSize: 72 },
 } as const;
 
 function formatProgress(round: GuessRound): string {
@@ -55,7 +55,7 @@ export function GuessStatus({ round }: GuessStatusProps): ReactElement {
   const colors = useColors();
   const { isTablet } = useWindowLayout();
   const phoneSizeClass = useIsCompact() ? 'compact' : 'regular';
-  const { titleVariant, capSize } =
+  const { titleVariant, detailVariant, capSize } =
     SIZE_CLASSES[isTablet ? 'large' : phoneSizeClass];
   const { title, detail } = formatMessages(round);
   useEffect(
@@ -65,11 +65,11 @@ export function GuessStatus({ round }: GuessStatusProps): ReactElement {
 
   return (
     <View style={styles.status}>
-      <View testID="lab-guess-message">
+      <View>
         <AppText variant={titleVariant} role="heading">
           {title}
         </AppText>
-        <AppText variant="caption">{detail}</AppText>
+        <AppText variant={detailVariant}>{detail}</AppText>
       </View>
       <View style={styles.streak}>
         {Array.from({ length: STREAK_TO_ADVANCE }, (_, index) => (
@@ -82,9 +82,7 @@ export function GuessStatus({ round }: GuessStatusProps): ReactElement {
           />
         ))}
       </View>
-      <AppText variant="smallLabel" testID="lab-guess-progress-text">
-        {formatProgress(round)}
-      </AppText>
+      <AppText variant={detailVariant}>{formatProgress(round)}</AppText>
     </View>
   );
 }

@@ -58,6 +58,6 @@ export function HiddenSwitchKey({ round }: HiddenSwitchKeyProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  keyboard: { flex: 1 },
-  compactKeyboard: { flex: 0.55 },
+  keyboard: { flexBasis: 0 },
+  compactKeyboard: { flexBasis: 0, flexGrow: 0.5 },
 });

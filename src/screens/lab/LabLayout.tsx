@@ -30,7 +30,8 @@ export function LabLayout({
   children,
 }: LabLayoutProps): ReactElement {
   const styles = useStyles();
-  const { isLandscape } = useWindowLayout();
+  const { isLandscape, isTablet } = useWindowLayout();
+  const contentStyle = [styles.content, isTablet && styles.tabletContent];
   return (
     <View style={[styles.layout, isLandscape && styles.row]}>
       <View style={[styles.stage, !isLandscape && { flex: stageFlex }]}>
@@ -38,7 +39,7 @@ export function LabLayout({
           <SceneBackground sceneId={sceneId} />
           <ScrollView
             alwaysBounceVertical={false}
-            contentContainerStyle={styles.content}
+            contentContainerStyle={contentStyle}
           >
             {stage}
           </ScrollView>
@@ -48,11 +49,15 @@ export function LabLayout({
       <View style={styles.panel}>
         <ScrollView
           alwaysBounceVertical={false}
-          contentContainerStyle={styles.content}
+          contentContainerStyle={contentStyle}
         >
           {children}
         </ScrollView>
-        {footer && <View style={styles.footer}>{footer}</View>}
+        {footer && (
+          <View style={[styles.footer, isTablet && styles.tabletFooter]}>
+            {footer}
+          </View>
+        )}
       </View>
     </View>
   );
@@ -69,6 +74,7 @@ const useStyles = createThemedStyles(colors => ({
     boxShadow: shadows.card,
   },
   content: { flexGrow: 1, gap: spacing.sm, padding: spacing.md },
+  tabletContent: { gap: spacing.lg, padding: spacing.xl },
   footer: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -76,4 +82,5 @@ const useStyles = createThemedStyles(colors => ({
     padding: spacing.md,
     paddingTop: 0,
   },
+  tabletFooter: { paddingHorizontal: spacing.xl, paddingBottom: spacing.xl },
 }));

@@ -93,7 +93,7 @@ export function SwitchTester({
 
 const useStyles = createThemedStyles(colors => ({
   tester: { flex: 1, gap: spacing.sm },
-  keyboard: { flexGrow: 3, minHeight: 80 },
+  keyboard: { flexGrow: 3, minHeight: 80, marginHorizontal: '4%' },
   charts: {
     flexGrow: 1,
     padding: spacing.sm,

@@ -10,11 +10,13 @@ import { getSoundBank } from '../../data/soundBanks';
 import type { Design } from '../../domain/design';
 import type { BankId } from '../../domain/soundBank';
 import { useRuntime } from '../../hooks/useRuntime';
+import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { tournamentStrings } from '../../localization/lab';
 import type { LabStore } from '../../stores/labStore';
 import { spacing } from '../../styles/tokens';
 import { LabLayout } from './LabLayout';
 import { SwitchTester } from './SwitchTester';
+import { useIsCompact } from './useIsCompact';
 
 interface WinnerViewProps {
   lab: LabStore;
@@ -35,6 +37,8 @@ export function WinnerView({
   roundWinnerIds,
 }: WinnerViewProps): ReactElement {
   const navigation = useNavigation();
+  const { isTablet } = useWindowLayout();
+  const isCompact = useIsCompact();
   const design = useCurrentDesign();
   const isApplied = design.switchBankId === winnerId;
   const designSwitchName = getSoundBank(design.switchBankId).switchName;
@@ -94,22 +98,24 @@ export function WinnerView({
   return (
     <LabLayout
       sceneId="nebula"
-      stageFlex={1.5}
+      stageFlex={isCompact ? 1.4 : 1.9}
       stage={stage}
       isCelebrating
       footer={footer}
     >
       <View style={styles.row}>
         <MeasuredBox
-          style={styles.thumbnail}
+          style={!isCompact && styles.largeThumbnail}
           renderContent={size => (
             <KeyboardThumbnail design={design} {...size} />
           )}
         />
         <View style={styles.text}>
-          <AppText variant="heading">{design.name}</AppText>
+          <AppText variant={isTablet ? 'largeTitle' : 'heading'}>
+            {design.name}
+          </AppText>
           <AppText
-            variant="smallLabel"
+            variant={isTablet ? 'heading' : 'smallLabel'}
             color={isApplied ? 'success' : 'secondaryText'}
             aria-live="polite"
             testID="lab-design-switch-text"
@@ -131,7 +137,7 @@ export function WinnerView({
 
 const styles = StyleSheet.create({
   row: { flexGrow: 1, flexDirection: 'row', gap: spacing.md },
-  thumbnail: { flex: 2 },
+  largeThumbnail: { flexGrow: 2 },
   text: { flex: 3, justifyContent: 'center', gap: spacing.xs },
   button: { flexGrow: 1 },
 });
