@@ -65,12 +65,9 @@ async function mountRootComponent() {
   return view;
 }
 
-beforeEach(() => jest.useFakeTimers());
-
 afterEach(async () => {
   await require('@testing-library/react-native/pure').cleanup();
   jest.clearAllTimers();
-  jest.useRealTimers();
 });
 
 describe.each(['android', 'ios'])('on %s', os => {

@@ -2,30 +2,32 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { StyleSheet } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import type { TestInstance } from 'test-renderer';
 
 const TOUCH_EVENT_TYPES = { down: 1, move: 2, up: 3, cancel: 4 };
 
 // The native module installs this function, which GestureStateManager calls.
 globalThis._setGestureStateSync = () => {};
 
+function isMounted(element: TestInstance): boolean {
+  return element.parent
+    ? isMounted(element.parent)
+    : element === screen.container;
+}
+
 /**
- * Measures the keyboard whose `testArea` is `area`, which makes it draw its
- * keys, and returns functions that touch them. Gesture Handler's Jest helpers
- * cannot fire touch callbacks, so this file alone uses its event handler.
+ * Returns functions that touch the keys of the measured keyboard whose `testArea` is `area`.
+ * Gesture Handler's Jest helpers cannot fire touch callbacks, so this file alone uses its event handler.
  */
-export async function createKeyboardDriver(area: string) {
+export function createTouchDriver(area: string) {
   const touchesById = new Map<number, { id: number; x: number; y: number }>();
 
-  async function resizeKeyboard(width: number, height: number) {
-    await fireEvent(await screen.findByTestId(`${area}-keyboard`), 'layout', {
-      nativeEvent: { layout: { x: 0, y: 0, width, height } },
-    });
-  }
+  const container = screen.getByTestId(`${area}-keyboard`);
 
   function getKeyCenter(keyIndex: number) {
-    const cell = screen.getByTestId(`${area}-key-${keyIndex}`, {
-      includeHiddenElements: true,
-    });
+    const [cell] = container.queryAll(
+      ({ props }) => props.testID === `${area}-key-${keyIndex}`,
+    );
     const { left, top, width } = StyleSheet.flatten(cell.props.style);
     return { x: left + width / 2, y: top + width / 2 };
   }
@@ -34,6 +36,10 @@ export async function createKeyboardDriver(area: string) {
     type: keyof typeof TOUCH_EVENT_TYPES,
     changedTouches: unknown[],
   ) {
+    // Fingers can outlast their keyboard.
+    if (!isMounted(container)) {
+      return;
+    }
     const gesture = getByGestureTestId(`${area}-keyboard-gesture`);
     if (!gesture.config.enabled) {
       return;
@@ -47,10 +53,6 @@ export async function createKeyboardDriver(area: string) {
         changedTouches,
         allTouches: [...touchesById.values()],
       });
-      // Under Jest, scheduleOnRN queues a microtask, which fake timers hold back.
-      if ('clock' in setTimeout) {
-        jest.runAllTicks();
-      }
     });
   }
 
@@ -83,13 +85,24 @@ export async function createKeyboardDriver(area: string) {
     await liftFinger();
   }
 
-  await resizeKeyboard(360, 480);
   return {
-    resizeKeyboard,
+    getKeyCenter,
     touchKey,
     slideToKey,
     liftFinger,
     cancelTouches,
     tapKey,
   };
+}
+
+/** Measures the keyboard, which makes it draw its keys, and returns its touch driver. */
+export async function createKeyboardDriver(area: string) {
+  async function resizeKeyboard(width: number, height: number) {
+    await fireEvent(await screen.findByTestId(`${area}-keyboard`), 'layout', {
+      nativeEvent: { layout: { x: 0, y: 0, width, height } },
+    });
+  }
+
+  await resizeKeyboard(360, 480);
+  return { ...createTouchDriver(area), resizeKeyboard };
 }

@@ -1,4 +1,5 @@
 /** @jest-environment ./testing/audioEnvironment.js */
+import { flushPromises } from '../../testing/flushPromises';
 import { GROOVES } from '../data/grooves';
 import { DRUM_BANK_IDS } from '../domain/drumKit';
 import {
@@ -6,7 +7,7 @@ import {
   generatePlaylistEvents,
 } from '../domain/groovePlaylist';
 import { createSeededRandom } from '../domain/random';
-import { createAudioFixture, flushPromises } from './testing/audioFixture';
+import { createAudioFixture } from './testing/audioFixture';
 import { renderOnsets } from './testing/offlinePlayback';
 import { START_DELAY_SECONDS } from './transport';
 

@@ -1,7 +1,7 @@
+import { flushPromises } from '../../testing/flushPromises';
 import {
   BANK_ID,
   createAudioFixture,
-  flushPromises,
   generatePresses,
 } from './testing/audioFixture';
 import { START_DELAY_SECONDS } from './transport';

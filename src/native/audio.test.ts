@@ -3,6 +3,7 @@ import {
   AudioManager,
   PlaybackNotificationManager,
 } from 'react-native-audio-api';
+import { flushPromises } from '../../testing/flushPromises';
 import { createEmitter } from '../services/emitter';
 import { createAudioService } from './audio';
 
@@ -50,7 +51,6 @@ beforeEach(() => {
   });
 });
 
-const flushPromises = () => new Promise(resolve => setImmediate(resolve));
 const getLastCallOrder = mock => mock.mock.invocationCallOrder.at(-1);
 
 it('configures a mixing playback session before it creates the context', () => {

@@ -1,3 +1,4 @@
+import { flushPromises } from '../../testing/flushPromises';
 import {
   createNotifeeModule,
   resetNativePlatform,
@@ -27,7 +28,6 @@ const createEvent = (type, id = 'refresh') => ({
   type,
   detail: { notification: { id } },
 });
-const flushPromises = () => new Promise(resolve => setImmediate(resolve));
 
 describe.each(['android', 'ios'])('on %s', os => {
   test('a granted prompt resolves true', async () => {

@@ -1,5 +1,7 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
+import { advanceTime } from '../../testing/fakeTime';
+import { deliverLink } from '../../testing/interactions';
 import { renderApp } from '../../testing/renderApp';
 import { createTestServices } from '../../testing/testServices';
 import { App } from '../App';
@@ -12,9 +14,6 @@ const TRANSITION_MS = 1500;
 
 let services;
 
-const advanceTime = (durationMs = TRANSITION_MS) =>
-  act(() => jest.advanceTimersByTimeAsync(durationMs));
-
 /** The mounted screens, bottom first. */
 const listStack = () =>
   screen
@@ -23,13 +22,12 @@ const listStack = () =>
 
 async function openLinkCold(url) {
   await renderApp(services, url.replace('thocket://', ''));
-  await advanceTime();
+  await advanceTime(TRANSITION_MS);
 }
 
 async function sendLink(url) {
-  const [, listener] = Linking.addEventListener.mock.lastCall;
-  await act(async () => listener({ url }));
-  await advanceTime();
+  await deliverLink(url);
+  await advanceTime(TRANSITION_MS);
 }
 
 async function openLinkWarm(url) {
@@ -38,11 +36,8 @@ async function openLinkWarm(url) {
 }
 
 beforeEach(() => {
-  jest.useFakeTimers();
   ({ services } = createTestServices());
 });
-
-afterEach(() => jest.useRealTimers());
 
 describe.each([
   ['cold', openLinkCold],
@@ -112,7 +107,7 @@ test('a launch link that arrives late still opens', async () => {
   );
 
   await render(<App services={services} />);
-  await advanceTime();
+  await advanceTime(TRANSITION_MS);
 
   expect(listStack()).toEqual(['home', 'refresh']);
 });
@@ -121,7 +116,7 @@ test('a notification press on a warm start opens Refresh above Home', async () =
   await renderApp(services, 'records');
 
   await act(async () => services.notifications.pressNotification());
-  await advanceTime();
+  await advanceTime(TRANSITION_MS);
 
   expect(listStack()).toEqual(['home', 'refresh']);
 });
@@ -133,7 +128,7 @@ test('the notification press that launched the app opens Refresh above Home', as
   };
 
   await renderApp(services);
-  await advanceTime();
+  await advanceTime(TRANSITION_MS);
 
   expect(listStack()).toEqual(['home', 'refresh']);
 });
@@ -142,7 +137,7 @@ test('Back from a warm link returns to Home', async () => {
   await openLinkWarm(createBoardLink('big_escape'));
 
   await fireEvent.press(screen.getByTestId('header-back-button'));
-  await advanceTime();
+  await advanceTime(TRANSITION_MS);
 
   expect(listStack()).toEqual(['home']);
 });
@@ -155,7 +150,7 @@ test('a link waits for the answer about unsaved changes in Studio', async () => 
   await sendLink(REFRESH_LINK);
   expect(listStack()).toEqual(['home', 'studio']);
   await fireEvent.press(screen.getByTestId('studio-unsaved-dialog-save'));
-  await advanceTime();
+  await advanceTime(TRANSITION_MS);
 
   expect(listStack()).toEqual(['home', 'refresh']);
 });
@@ -163,12 +158,12 @@ test('a link waits for the answer about unsaved changes in Studio', async () => 
 test('a link during a session asks before ending it', async () => {
   await renderApp(services, 'session');
   await fireEvent.press(screen.getByTestId('session-start-button'));
-  await advanceTime();
+  await advanceTime(TRANSITION_MS);
 
   await sendLink(REFRESH_LINK);
   expect(listStack()).toEqual(['home', 'session']);
   await fireEvent.press(screen.getByTestId('session-leave-dialog-confirm'));
-  await advanceTime();
+  await advanceTime(TRANSITION_MS);
 
   expect(listStack()).toEqual(['home', 'refresh']);
 });

@@ -1,18 +1,16 @@
+import { flushPromises } from '../../testing/flushPromises';
+import { launchRuntime } from '../../testing/testRuntime';
 import { createTestServices } from '../../testing/testServices';
-import { createRuntime } from './createRuntime';
 import { deleteAllData } from './deleteAllData';
 import { startEntitlementChecks } from './entitlementChecks';
 
-let services, switches, runtime, stopChecks;
+let services, switches, runtime;
 
-const flushPromises = () => new Promise(resolve => setImmediate(resolve));
 const getState = () => runtime.subscription.store.getState();
 
 async function launchApp(switchValues = {}) {
-  stopChecks?.();
   switches.setState(switchValues);
-  runtime = createRuntime(services);
-  stopChecks = startEntitlementChecks(runtime);
+  runtime = launchRuntime(services, startEntitlementChecks);
   await flushPromises();
 }
 

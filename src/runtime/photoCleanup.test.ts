@@ -1,27 +1,25 @@
+import { flushPromises } from '../../testing/flushPromises';
+import { launchRuntime } from '../../testing/testRuntime';
 import { createTestServices } from '../../testing/testServices';
 import { findCatalogDesign } from '../data/catalog';
 import { MAX_UNDO_STEPS } from '../domain/editHistory';
-import { createRuntime } from './createRuntime';
 import { deleteAllData } from './deleteAllData';
 import { startPhotoCleanup } from './photoCleanup';
 
 const CATALOG_DESIGN = findCatalogDesign('night_drive');
 
-function launchRuntime(services) {
-  const runtime = createRuntime(services);
-  startPhotoCleanup(runtime);
-  return runtime;
-}
-
 async function importPhotoIntoDraft() {
-  const runtime = launchRuntime(createTestServices().services);
+  const runtime = launchRuntime(
+    createTestServices().services,
+    startPhotoCleanup,
+  );
   runtime.studio.openDesign(CATALOG_DESIGN);
   await runtime.studio.importPhoto();
   return runtime;
 }
 
 async function countPhotos({ services }) {
-  await new Promise(resolve => setImmediate(resolve));
+  await flushPromises();
   return (await services.photos.listPhotos()).length;
 }
 
@@ -57,14 +55,14 @@ test('a photo goes when the draft is discarded', async () => {
 test("an unsaved draft's photo survives a restart", async () => {
   const { services } = await importPhotoIntoDraft();
 
-  expect(await countPhotos(launchRuntime(services))).toBe(1);
+  expect(await countPhotos(launchRuntime(services, startPhotoCleanup))).toBe(1);
 });
 
 test('a photo that only a lost redo step referred to goes at the next launch', async () => {
   const { services, studio } = await importPhotoIntoDraft();
   studio.undoEdit();
 
-  expect(await countPhotos(launchRuntime(services))).toBe(0);
+  expect(await countPhotos(launchRuntime(services, startPhotoCleanup))).toBe(0);
 });
 
 test('a shared photo goes with the last design that uses it', async () => {

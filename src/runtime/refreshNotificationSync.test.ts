@@ -1,11 +1,11 @@
+import { flushPromises } from '../../testing/flushPromises';
+import { launchRuntime } from '../../testing/testRuntime';
 import { createTestServices } from '../../testing/testServices';
-import { createRuntime } from './createRuntime';
 import { deleteAllData } from './deleteAllData';
 import { startRefreshNotificationSync } from './refreshNotificationSync';
 
-let services, switches, runtime, stopSync;
+let services, switches, runtime;
 
-const flushPromises = () => new Promise(resolve => setImmediate(resolve));
 const enableNotification = () =>
   runtime.refreshNotification.enableNotification();
 const getStatus = () => ({
@@ -15,9 +15,7 @@ const getStatus = () => ({
 });
 
 async function launchApp() {
-  stopSync?.();
-  runtime = createRuntime(services);
-  stopSync = startRefreshNotificationSync(runtime);
+  runtime = launchRuntime(services, startRefreshNotificationSync);
   await flushPromises();
 }
 

@@ -1,21 +1,11 @@
-import { createTestRuntime } from '../../testing/testRuntime';
-import { TODAY } from '../../testing/testServices';
+import { launchRuntime } from '../../testing/testRuntime';
+import { TODAY, createTestServices } from '../../testing/testServices';
 import { deleteAllData } from './deleteAllData';
-import { startRuntime } from './startRuntime';
-
-let stopRuntime;
 
 function startTestRuntime(seed) {
-  const setup = createTestRuntime(seed);
-  stopRuntime = startRuntime(setup.runtime);
-  return setup;
+  const { services, switches } = createTestServices(seed);
+  return { runtime: launchRuntime(services), services, switches };
 }
-
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => {
-  stopRuntime();
-  jest.useRealTimers();
-});
 
 test('today’s taps return to 0 at midnight while the app is open', () => {
   const { runtime, services } = startTestRuntime({

@@ -1,13 +1,12 @@
+import { launchRuntime } from '../../testing/testRuntime';
 import { createTestServices, TODAY } from '../../testing/testServices';
 import { CATALOG, findCatalogDesign } from '../data/catalog';
-import { createRuntime } from './createRuntime';
 import { deleteAllData } from './deleteAllData';
-import { startRuntime } from './startRuntime';
 import { PUBLISH_DEBOUNCE_MS } from './widgetPublishing';
 
 const LOCKED_DESIGN = CATALOG.find(design => design.unlockTaps > 0);
 
-let runtime, services, switches, stopRuntime;
+let runtime, services, switches;
 
 /** Covers the tap flush, the date poll and the debounce. */
 const waitForPublish = () =>
@@ -22,18 +21,11 @@ async function addFavoriteCopy() {
 }
 
 beforeEach(async () => {
-  jest.useFakeTimers();
   ({ services, switches } = createTestServices({
     dailyTaps: [{ date: TODAY, taps: 10 }],
   }));
-  runtime = createRuntime(services);
-  stopRuntime = startRuntime(runtime);
+  runtime = launchRuntime(services);
   await waitForPublish();
-});
-
-afterEach(() => {
-  stopRuntime();
-  jest.useRealTimers();
 });
 
 test('launch publishes the count and a daily pick', () => {

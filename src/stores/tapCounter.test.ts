@@ -3,10 +3,8 @@ import { createTestRuntime } from '../../testing/testRuntime';
 import { TODAY } from '../../testing/testServices';
 
 beforeEach(() => {
-  jest.useFakeTimers();
   setTimeZone('UTC');
 });
-afterEach(() => jest.useRealTimers());
 
 test('a tap writes nothing to storage', () => {
   const { runtime, services } = createTestRuntime();

@@ -1,7 +1,8 @@
 // Tests that import this file need `@jest-environment ./testing/audioEnvironment.js`.
+import { flushPromises } from '../../../testing/flushPromises';
 import { BANK_IDS } from '../../domain/soundBank';
 import { START_DELAY_SECONDS } from '../transport';
-import { createAudioFixture, flushPromises } from './audioFixture';
+import { createAudioFixture } from './audioFixture';
 import { createOfflineAudio } from './offlineAudio';
 
 /** Low, to keep a 15-minute render small. One frame is 0.125 ms. */

@@ -2,9 +2,6 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { renderApp } from '../../../testing/renderApp';
 import { createTestServices } from '../../../testing/testServices';
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
-
 test('leaving for a keyboard hides the banner', async () => {
   const { services } = createTestServices();
   await renderApp(services);

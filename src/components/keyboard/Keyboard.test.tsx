@@ -4,6 +4,7 @@ import { Text } from 'react-native';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { getAnimatedStyle } from 'react-native-reanimated';
 import { isWorkletFunction, scheduleOnRN } from 'react-native-worklets';
+import { advanceTime } from '../../../testing/fakeTime';
 import { createKeyboardDriver } from '../../../testing/keyboardDriver';
 import { renderComponent } from '../../../testing/renderComponent';
 import { createTestServices } from '../../../testing/testServices';
@@ -18,9 +19,6 @@ const DESIGN = {
   led: { on: false, mode: 0, color: 0, brightness: 0 },
 };
 const HIDDEN = { includeHiddenElements: true };
-
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
 
 async function renderKeyboard(props = {}) {
   const { services, switches } = createTestServices();
@@ -45,10 +43,6 @@ async function renderKeyboard(props = {}) {
   await advanceTime(50);
   const updateProps = overrides => screen.rerender(createElement(overrides));
   return { keyboard, handle, transitions, onRender, switches, updateProps };
-}
-
-function advanceTime(durationMs) {
-  return act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
 
 function getCap(keyIndex) {

@@ -1,4 +1,4 @@
-import { act } from '@testing-library/react-native';
+import { advanceTime } from '../../../testing/fakeTime';
 import { createKeyboardDriver } from '../../../testing/keyboardDriver';
 import { renderComponent } from '../../../testing/renderComponent';
 import { createTestServices } from '../../../testing/testServices';
@@ -16,9 +16,6 @@ const DESIGN = {
   led: { on: false, mode: 0, color: 0, brightness: 0 },
 };
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
-
 async function renderKeyboard({ countsTaps = true, settings = {} } = {}) {
   const { services } = createTestServices({ settings });
   let runtime;
@@ -34,7 +31,7 @@ async function renderKeyboard({ countsTaps = true, settings = {} } = {}) {
   }
   await renderComponent(<Fixture />, services);
   const keyboard = await createKeyboardDriver('test');
-  await act(() => jest.advanceTimersByTimeAsync(50));
+  await advanceTime(50);
   const getTapCount = () => runtime.tapCounter.liveStore.getState().todayTaps;
   return { ...services, keyboard, getTapCount };
 }

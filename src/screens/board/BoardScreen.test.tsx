@@ -1,24 +1,18 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
+import { advanceTime } from '../../../testing/fakeTime';
 import { createKeyboardDriver } from '../../../testing/keyboardDriver';
 import { renderApp } from '../../../testing/renderApp';
+import { readStoredData } from '../../../testing/storedData';
 import { createTestServices, TODAY } from '../../../testing/testServices';
 import { CATALOG } from '../../data/catalog';
-import { openDatabase } from '../../stores/persistence/database';
-import { createUserStores, readUserData } from '../../stores/userStores';
 
 const LOCKED_DESIGN = CATALOG.find(design => design.unlockTaps === 1000);
 const INITIAL_WINDOW = Dimensions.get('window');
 
-beforeEach(() => jest.useFakeTimers());
 afterEach(async () => {
   await act(() => Dimensions.set({ window: INITIAL_WINDOW }));
-  jest.useRealTimers();
 });
-
-function advanceTime(durationMs) {
-  return act(() => jest.advanceTimersByTimeAsync(durationMs));
-}
 
 async function openBoard(designId = 'night_drive', seed = {}) {
   const { services } = createTestServices(seed);
@@ -26,10 +20,6 @@ async function openBoard(designId = 'night_drive', seed = {}) {
   const keyboard = await createKeyboardDriver('board');
   await advanceTime(50);
   return { ...services, keyboard };
-}
-
-function readStoredData(storage) {
-  return readUserData(createUserStores(openDatabase(storage, jest.fn())));
 }
 
 function listDirections(audio) {

@@ -1,10 +1,7 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { pressElement } from '../../../testing/interactions';
 import { renderApp } from '../../../testing/renderApp';
 import { createTestServices } from '../../../testing/testServices';
-
-jest.useFakeTimers();
-
-const pressElement = testID => fireEvent.press(screen.getByTestId(testID));
 
 async function renderSession(testServices = createTestServices()) {
   await renderApp(testServices.services, 'session');

@@ -1,5 +1,5 @@
+import { flushPromises } from '../../../testing/flushPromises';
 import { createTestServices, TODAY } from '../../../testing/testServices';
-import { flushPromises } from '../../audio/testing/audioFixture';
 import { createRuntime } from '../../runtime/createRuntime';
 import { startTypingSession } from './typingSession';
 
