@@ -1,13 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useSyncExternalStore } from 'react';
-import { useServices } from './useRuntime';
+import { useIsAppActive } from './useIsAppActive';
 
 /** True while this screen is on top and the app is in the foreground. */
 export function useIsScreenActive(): boolean {
-  const { lifecycle } = useServices();
-  const isAppActive = useSyncExternalStore(
-    lifecycle.subscribe,
-    lifecycle.isActive,
-  );
+  const isAppActive = useIsAppActive();
   return useIsFocused() && isAppActive;
 }

@@ -1,8 +1,9 @@
+import { flushPromises } from '../../testing/flushPromises';
+import { launchRuntime } from '../../testing/testRuntime';
 import { createTestServices } from '../../testing/testServices';
 import { MAX_WEEKLY_TAPS } from '../domain/ranking';
 import { rankingStrings } from '../localization/ranking';
 import { RANKING_TIMEOUT_MS } from '../services/ranking';
-import { createRuntime } from './createRuntime';
 import { deleteAllData } from './deleteAllData';
 import { startRankingSync } from './rankingSync';
 
@@ -13,18 +14,15 @@ let services;
 let switches;
 let server;
 let runtime;
-let stopSync;
 
 async function launchApp() {
-  stopSync?.();
-  runtime = createRuntime(services);
-  stopSync = startRankingSync(runtime);
-  await jest.advanceTimersByTimeAsync(0);
+  runtime = launchRuntime(services, startRankingSync);
+  await flushPromises();
 }
 
 async function setSwitches(values) {
   switches.setState(values);
-  await jest.advanceTimersByTimeAsync(0);
+  await flushPromises();
 }
 
 async function joinRanking() {
@@ -40,7 +38,6 @@ const getServerNames = () =>
   Object.values(server.data.players).map(player => player.name);
 
 beforeEach(async () => {
-  jest.useFakeTimers();
   ({ services, switches } = createTestServices({
     dailyTaps: [
       { date: '2027-03-07', taps: 500 },
@@ -53,11 +50,6 @@ beforeEach(async () => {
   server = services.ranking;
   switches.setState({ rankingRivals: 'none' });
   await launchApp();
-});
-
-afterEach(() => {
-  stopSync();
-  jest.useRealTimers();
 });
 
 describe('before joining', () => {
@@ -161,7 +153,7 @@ describe('the leaderboard', () => {
   it('ignores the timeout of a request that a newer one replaced', async () => {
     await setSwitches({ rankingServer: 'timeout' });
     runtime.ranking.refreshLeaderboard('weekly');
-    await jest.advanceTimersByTimeAsync(0);
+    await flushPromises();
     await setSwitches({ rankingServer: 'available' });
     await runtime.ranking.refreshLeaderboard('grid2');
     await jest.advanceTimersByTimeAsync(RANKING_TIMEOUT_MS);
@@ -181,6 +173,21 @@ describe('the leaderboard', () => {
     expect(runtime.ranking.player.get()).toBeNull();
     await joinRanking();
     expect(await getServerScores()).toEqual([10]);
+  });
+});
+
+describe('on a full disk', () => {
+  it('leaves no player on the server after a failed join', async () => {
+    await setSwitches({ storage: 'full' });
+    await runtime.ranking.joinRanking('Ada');
+    expect(getServerNames()).toEqual([]);
+  });
+
+  it('keeps the server’s name after a failed rename', async () => {
+    await joinRanking();
+    await setSwitches({ storage: 'full' });
+    await runtime.ranking.renamePlayer('Bob');
+    expect(getServerNames()).toEqual(['Ada']);
   });
 });
 
@@ -213,14 +220,14 @@ describe('delete all', () => {
   async function deleteAllOffline() {
     await setSwitches({ network: 'offline' });
     deleteAllData(runtime);
-    await jest.advanceTimersByTimeAsync(0);
+    await flushPromises();
   }
 
   const listRankingKeys = () => runtime.database.listKeys('ranking/');
 
   it('deletes the player on the server and every ranking record', async () => {
     deleteAllData(runtime);
-    await jest.advanceTimersByTimeAsync(0);
+    await flushPromises();
     expect(getServerNames()).toEqual([]);
     expect(listRankingKeys()).toEqual([]);
   });

@@ -4,7 +4,7 @@ import type { Runtime } from './createRuntime';
 
 /**
  * Sends queued ranking writes on launch, on entering and leaving the foreground, when the
- * connection returns and at midnight. "Delete all" leaves the ranking.
+ * connection returns in the foreground and at midnight. "Delete all" leaves the ranking.
  */
 export function startRankingSync({
   ranking,
@@ -36,7 +36,7 @@ export function startRankingSync({
   return combineSubscriptions(
     services.lifecycle.subscribe(sendPendingWrites),
     services.connectivity.subscribe(isConnected => {
-      if (isConnected) {
+      if (isConnected && services.lifecycle.isActive()) {
         sendPendingWrites();
       }
     }),

@@ -3,6 +3,7 @@ import { AccessibilityInfo, View } from 'react-native';
 import Animated, { FadeInUp, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
+import { useIsAppActive } from '../../hooks/useIsAppActive';
 import { useReducedMotion } from '../../hooks/useReducedMotion';
 import { useRuntime } from '../../hooks/useRuntime';
 import type { ToastTone } from '../../stores/toastStore';
@@ -29,11 +30,13 @@ export function ToastHost(): ReactElement {
   const styles = useStyles();
   const { toasts } = useRuntime();
   const toast = useStore(toasts.store);
+  const isAppActive = useIsAppActive();
   const isMotionReduced = useReducedMotion();
   const top = useSafeAreaInsets().top + MIN_TOUCH_SIZE + spacing.xl;
 
+  // A toast waits for the foreground, so that a failure in the background is seen.
   useEffect(() => {
-    if (!toast) {
+    if (!toast || !isAppActive) {
       return undefined;
     }
     AccessibilityInfo.announceForAccessibility(toast.message);
@@ -42,11 +45,11 @@ export function ToastHost(): ReactElement {
       TONE_STYLES[toast.tone].durationMs,
     );
     return () => clearTimeout(timer);
-  }, [toast, toasts]);
+  }, [toast, toasts, isAppActive]);
 
   return (
     <View style={[styles.host, { top }]}>
-      {toast?.tone === 'unlock' && !isMotionReduced && (
+      {toast?.tone === 'unlock' && isAppActive && !isMotionReduced && (
         <Celebration key={toast.message} />
       )}
       {toast && (

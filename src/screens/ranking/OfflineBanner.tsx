@@ -1,5 +1,6 @@
 import { type ReactElement, useEffect, useState } from 'react';
 import { Notice } from '../../components/controls/Notice';
+import { useIsScreenActive } from '../../hooks/useIsScreenActive';
 import { useServices } from '../../hooks/useRuntime';
 import { rankingStrings } from '../../localization/ranking';
 
@@ -12,15 +13,18 @@ interface OfflineBannerProps {
 
 export function OfflineBanner({ fetchedAt }: OfflineBannerProps): ReactElement {
   const { clock } = useServices();
+  const isScreenActive = useIsScreenActive();
   const [now, setNow] = useState(() => clock.getDate());
 
   useEffect(() => {
-    const timer = setInterval(
-      () => setNow(clock.getDate()),
-      AGE_UPDATE_INTERVAL_MS,
-    );
+    if (!isScreenActive) {
+      return undefined;
+    }
+    const updateNow = (): void => setNow(clock.getDate());
+    updateNow();
+    const timer = setInterval(updateNow, AGE_UPDATE_INTERVAL_MS);
     return () => clearInterval(timer);
-  }, [clock]);
+  }, [clock, isScreenActive]);
 
   return (
     <Notice

@@ -1,6 +1,7 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { Button } from '../../components/controls/Button';
 import { Dialog } from '../../components/controls/Dialog';
+import { Notice } from '../../components/controls/Notice';
 import { commonStrings } from '../../localization/common';
 import { rankingStrings } from '../../localization/ranking';
 import type { RankingStore } from '../../stores/ranking/rankingStore';
@@ -18,9 +19,14 @@ export function RenameDialog({
   playerName,
   onClose,
 }: RenameDialogProps): ReactElement {
+  const [hasWriteFailed, setHasWriteFailed] = useState(false);
   const form = useNameForm(playerName, async name => {
-    await ranking.renamePlayer(name);
-    onClose();
+    setHasWriteFailed(false);
+    if (await ranking.renamePlayer(name)) {
+      onClose();
+    } else {
+      setHasWriteFailed(true);
+    }
   });
   return (
     <Dialog
@@ -28,6 +34,9 @@ export function RenameDialog({
       onDismiss={onClose}
       testID="ranking-rename-dialog"
     >
+      {hasWriteFailed && (
+        <Notice tone="error" message={commonStrings.storageFull} />
+      )}
       <NameFields
         form={form}
         submitLabel={rankingStrings.saveName}

@@ -29,10 +29,10 @@ export interface RequestStatus {
 
 export interface RankingStore extends RankingRecords {
   requestStatus: StoreApi<RequestStatus>;
-  /** Rejects as `RankingService` does. */
+  /** Stays unjoined if the player cannot be stored. Rejects as `RankingService` does. */
   joinRanking(name: string): Promise<void>;
-  /** Rejects as `RankingService` does. */
-  renamePlayer(name: string): Promise<void>;
+  /** Resolves to false if the name cannot be stored. Rejects as `RankingService` does. */
+  renamePlayer(name: string): Promise<boolean>;
   /** Leaves on the device and records the pending delete. Returns false if that write fails. */
   leaveRanking(): boolean;
   /** Sends the pending delete, or the current totals. Whatever fails stays queued. */
@@ -139,19 +139,29 @@ export function createRankingStore({
     async joinRanking(name) {
       // The previous player goes first, so that at most one delete is ever pending.
       await sendPendingDelete();
-      if (player.set(await service.createPlayer(name))) {
+      const createdPlayer = await service.createPlayer(name);
+      if (player.set(createdPlayer)) {
         expiredName.reset();
         requestStatus.setState(requestStatus.getInitialState());
+      } else {
+        // Without a stored playerId, the user could never delete this player.
+        await service.deletePlayer(createdPlayer.playerId);
       }
     },
 
-    renamePlayer: name =>
-      runAsPlayer(async playerId => {
-        const storedName = await service.renamePlayer(playerId, name);
-        if (isCurrentPlayer(playerId)) {
-          player.set({ playerId, name: storedName });
-        }
-      }),
+    async renamePlayer(name) {
+      // Rewriting the record detects a full disk before the server's name changes.
+      let isStored = player.set(player.get());
+      if (isStored) {
+        await runAsPlayer(async playerId => {
+          const acceptedName = await service.renamePlayer(playerId, name);
+          if (isCurrentPlayer(playerId)) {
+            isStored = player.set({ playerId, name: acceptedName });
+          }
+        });
+      }
+      return isStored;
+    },
 
     leaveRanking() {
       const currentPlayer = player.get();
