@@ -19,7 +19,6 @@ export const settingsStrings = {
   masterVibration: 'Vibration',
   masterVibrationDescription: 'For every design.',
   off: 'Off',
-  extras: 'Extras',
   data: 'Your data',
   exportTitle: 'Export',
   exportDescription:

@@ -32,7 +32,7 @@ export const SPECTRUM_BANDS: BandLayout = {
   bandCount: 24,
 };
 /** Centres at 177 Hz, 707 Hz, 2.8 kHz and 11.3 kHz. Each band has its own decay curve. */
-export const DECAY_BANDS: BandLayout = {
+const DECAY_BANDS: BandLayout = {
   lowerEdgeHz: 88.4,
   bandsPerOctave: 0.5,
   bandCount: 4,
