@@ -1,4 +1,5 @@
 import { colord } from 'colord';
+import isEqual from 'fast-deep-equal';
 import { countGraphemes, splitGraphemes } from 'unicode-segmenter/grapheme';
 import {
   type Design,
@@ -40,6 +41,22 @@ export function getDesignContent(design: Design): DesignContent {
     burst: design.burst,
     vibration: design.vibration,
   };
+}
+
+/** The edit that turns `before` into `after`. The per-key fields come together, so their lengths always match `size`. */
+export function diffDesigns(
+  before: DesignContent,
+  after: DesignContent,
+): DesignEdit {
+  const edit: DesignEdit = Object.fromEntries(
+    Object.entries(after).filter(
+      ([field, value]) => !isEqual(value, before[field as keyof DesignContent]),
+    ),
+  );
+  const { size, capColors, legends } = after;
+  return edit.capColors || edit.legends
+    ? { ...edit, size, capColors, legends }
+    : edit;
 }
 
 /** Keys keep their row and column. An added key has no legend and the colour of the nearest key. */

@@ -39,6 +39,14 @@ export function recordEdit<Value>(
     : { ...history, present: value };
 }
 
+/** The value before the open group `groupKey`, or the present when that group is not open. */
+export function getGroupStart<Value>(
+  { past, present, openGroupKey }: EditHistory<Value>,
+  groupKey: string,
+): Value {
+  return groupKey === openGroupKey ? (past.at(-1) ?? present) : present;
+}
+
 export function closeGroup<Value>(
   history: EditHistory<Value>,
 ): EditHistory<Value> {

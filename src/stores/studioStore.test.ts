@@ -1,5 +1,7 @@
 import { createTestServices } from '../../testing/testServices';
 import { findCatalogDesign } from '../data/catalog';
+import { designSchema } from '../domain/design';
+import { resizeKeyboard } from '../domain/designEdits';
 import { hasUnsavedChanges } from '../domain/studioDraft';
 import { createRuntime } from '../runtime/createRuntime';
 
@@ -95,4 +97,34 @@ test('a photo that arrives after another design opened is not applied', async ()
   await pendingImport;
 
   expect(getDraft().history.present.scenePhotoUri).toBeNull();
+});
+
+test('a restored draft keeps a change that was saved elsewhere in the meantime', () => {
+  const { studio, library, services } = openStudio();
+  const savedDesign = studio.saveDraft();
+  studio.editDesign({ material: 'jelly' });
+  library.saveDesign({ ...savedDesign, switchBankId: 'office_dome' });
+  const restartedStudio = createRuntime(services).studio;
+
+  restartedStudio.restoreDraft();
+
+  expect(restartedStudio.saveDraft()).toMatchObject({
+    material: 'jelly',
+    switchBankId: 'office_dome',
+  });
+});
+
+test('a restored draft stays valid after its design was resized elsewhere', () => {
+  const { studio, library, services } = openStudio();
+  const savedDesign = studio.saveDraft();
+  const capColors = savedDesign.capColors.with(0, '#123456');
+  studio.editDesign({ capColors });
+  library.saveDesign({ ...savedDesign, ...resizeKeyboard(savedDesign, 4) });
+  const restartedStudio = createRuntime(services).studio;
+
+  restartedStudio.restoreDraft();
+
+  expect(designSchema.parse(restartedStudio.saveDraft())).toMatchObject({
+    capColors,
+  });
 });

@@ -1,14 +1,15 @@
 import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { type Design, designSchema } from '../domain/design';
+import { type Design, designSchema, type KeyboardSize } from '../domain/design';
 import {
   type DesignContent,
   type DesignEdit,
-  getDesignContent,
+  resizeKeyboard,
 } from '../domain/designEdits';
 import {
   closeGroup,
   type EditHistory,
+  getGroupStart,
   recordEdit,
   redoEdit,
   undoEdit,
@@ -16,6 +17,7 @@ import {
 import { createLocalId } from '../domain/random';
 import {
   createDraft,
+  createRestoredDraft,
   getEditedDesign,
   hasUnsavedChanges,
   type StudioDraft,
@@ -44,6 +46,8 @@ export interface StudioStore {
   /** Consecutive edits with one `groupKey` form one undo step, until `closeEditGroup`. */
   editDesign(edit: DesignEdit, groupKey?: string): void;
   closeEditGroup(): void;
+  /** Consecutive resizes form one undo step and start from the same keys, so trying a small size loses none. */
+  resizeDesign(size: KeyboardSize): void;
   undoEdit(): void;
   redoEdit(): void;
   /** Keeps the history. Returns null, and changes nothing, when the write fails. */
@@ -55,6 +59,8 @@ export interface StudioStore {
 }
 
 type History = EditHistory<DesignContent>;
+
+const RESIZE_GROUP_KEY = 'size';
 
 const CLOSED_STATE: StudioState = { draft: null, importFileName: null };
 
@@ -109,17 +115,22 @@ export function createStudioStore(
     restoreDraft: () => {
       const record = persistedDraft.get();
       if (record) {
-        const { baseDesign, history } = createDraft(record.baseDesign);
-        const content = getDesignContent(record.editedDesign);
-        store.setState({
-          draft: { baseDesign, history: recordEdit(history, content) },
-        });
+        const { baseDesign, editedDesign } = record;
+        // Sound Lab or an import can change the design while Studio is closed.
+        const latestDesign = library.findDesign(baseDesign.id) ?? baseDesign;
+        setDraft(createRestoredDraft(baseDesign, editedDesign, latestDesign));
       }
       return record !== null;
     },
     closeDraft: () => store.setState(CLOSED_STATE),
     editDesign,
     closeEditGroup: () => updateHistory(closeGroup),
+    resizeDesign: size =>
+      updateHistory(history => {
+        const design = getGroupStart(history, RESIZE_GROUP_KEY);
+        const resizedDesign = { ...design, ...resizeKeyboard(design, size) };
+        return recordEdit(history, resizedDesign, RESIZE_GROUP_KEY);
+      }),
     undoEdit: () => updateHistory(undoEdit),
     redoEdit: () => updateHistory(redoEdit),
     saveDraft: () => {
@@ -128,6 +139,7 @@ export function createStudioStore(
       if (savedDesign) {
         library.addRecent(savedDesign.id);
         setDraft({
+          ...draft,
           baseDesign: savedDesign,
           history: closeGroup(draft.history),
         });

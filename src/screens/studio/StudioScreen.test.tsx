@@ -4,6 +4,7 @@ import { renderApp } from '../../../testing/renderApp';
 import { createTestServices } from '../../../testing/testServices';
 import { CATALOG } from '../../data/catalog';
 import { STARTER_DESIGN } from '../../data/starterDesign';
+import { resizeKeyboard } from '../../domain/designEdits';
 import { createRuntime } from '../../runtime/createRuntime';
 
 const DESIGN = {
@@ -254,4 +255,29 @@ test('a failed save at the prompt stays on the edited design', async () => {
     /Couldn’t save/,
   );
   expect(screen.getByTestId('studio-material-option-jelly')).toBeChecked();
+});
+
+test('trying a smaller size on the way to a larger one keeps the legends', async () => {
+  const { saveDesign } = await openStudio('case');
+
+  await pressElement('size-option-1');
+  await pressElement('size-option-25');
+
+  expect((await saveDesign()).legends).toEqual(
+    resizeKeyboard(DESIGN, 25).legends,
+  );
+});
+
+test('Next keycap continues through the catalog after a copy is saved', async () => {
+  const [, openedDesign, expectedDesign] = CATALOG.filter(
+    design => design.unlockTaps === 0,
+  );
+  await openStudio('height', {}, openedDesign.id);
+  await pressElement('save-button');
+
+  await pressElement('next-button');
+
+  expect(screen.getByTestId('studio-name-text')).toHaveTextContent(
+    expectedDesign.name,
+  );
 });

@@ -104,9 +104,9 @@ export function useStudioActions(): StudioActions {
     setDialog,
     requestDesign,
     requestNewDesign: () => requestDesign(library.createCopy(STARTER_DESIGN)),
-    requestNextDesign: ({ baseDesign }) => {
+    requestNextDesign: ({ baseDesign, openedDesignId }) => {
       const designs = library.listDesigns().filter(library.isDesignUnlocked);
-      requestDesign(findNextDesign(designs, baseDesign.id) ?? baseDesign);
+      requestDesign(findNextDesign(designs, openedDesignId) ?? baseDesign);
     },
     saveDesign: ({ baseDesign }) => {
       const savedDesign = studio.saveDraft();

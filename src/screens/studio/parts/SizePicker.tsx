@@ -1,10 +1,7 @@
 import type { ReactElement } from 'react';
 import { Chip } from '../../../components/controls/Chip';
 import { KEYBOARD_SIZES } from '../../../domain/design';
-import {
-  type DesignContent,
-  resizeKeyboard,
-} from '../../../domain/designEdits';
+import type { DesignContent } from '../../../domain/designEdits';
 import { useRuntime } from '../../../hooks/useRuntime';
 import { designStrings } from '../../../localization/design';
 import { casePanelStrings } from '../../../localization/studio';
@@ -33,7 +30,7 @@ export function SizePicker({ design, testID }: SizePickerProps): ReactElement {
             text={String(size)}
             label={designStrings.formatKeyCount(size)}
             isSelected={size === design.size}
-            onPress={() => studio.editDesign(resizeKeyboard(design, size))}
+            onPress={() => studio.resizeDesign(size)}
             testID={`${testID}-${size}`}
           />
         ))}
