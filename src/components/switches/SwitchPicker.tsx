@@ -1,7 +1,8 @@
-import { type ReactElement, useState } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { SOUND_BANKS, type SoundBank } from '../../data/soundBanks';
 import { type BankId, KEYBOARD_TYPES } from '../../domain/soundBank';
+import { useColumnCount } from '../../hooks/useColumnCount';
 import { useRuntime } from '../../hooks/useRuntime';
 import { keyboardTypeNames, soundStrings } from '../../localization/sound';
 import { createThemedStyles, useColors } from '../../styles/theme';
@@ -30,13 +31,10 @@ export function SwitchPicker({
   const { audioEngine } = useRuntime();
   const styles = useStyles();
   const colors = useColors();
-  const { fontScale } = useWindowDimensions();
-  const [columnCount, setColumnCount] = useState(2);
-
-  function updateColumnCount(width: number): void {
-    const fittingCount = Math.floor(width / (MIN_OPTION_WIDTH * fontScale));
-    setColumnCount(Math.min(Math.max(fittingCount, 1), MAX_COLUMN_COUNT));
-  }
+  const { width, columnCount, handleLayout } = useColumnCount(
+    MIN_OPTION_WIDTH,
+    MAX_COLUMN_COUNT,
+  );
 
   function renderOption(bank: SoundBank): ReactElement {
     const isSelected = bank.id === selectedBankId;
@@ -76,8 +74,8 @@ export function SwitchPicker({
     <View
       role="radiogroup"
       aria-label={soundStrings.switchPickerLabel}
-      onLayout={event => updateColumnCount(event.nativeEvent.layout.width)}
-      style={styles.picker}
+      onLayout={handleLayout}
+      style={[styles.picker, width === 0 && styles.unmeasured]}
     >
       {KEYBOARD_TYPES.map(keyboardType => (
         <View key={keyboardType} style={styles.group}>
@@ -97,6 +95,7 @@ export function SwitchPicker({
 
 const useStyles = createThemedStyles(colors => ({
   picker: { gap: spacing.lg },
+  unmeasured: { opacity: 0 },
   group: { gap: spacing.sm },
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -spacing.xs },
   cell: { padding: spacing.xs },

@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Card } from '../../components/controls/Card';
 import type { DesignContent } from '../../domain/designEdits';
 import {
   getActiveKey,
@@ -11,7 +12,7 @@ import { useScreenPadding } from '../../hooks/useScreenPadding';
 import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { studioStrings } from '../../localization/studio';
 import { spacing } from '../../styles/tokens';
-import { PanelCard } from './parts/PanelCard';
+import { PanelScroll } from './parts/PanelScroll';
 import { PreviewToolbar } from './PreviewToolbar';
 import { StudioPreview } from './StudioPreview';
 import { StudioTabs } from './StudioTabs';
@@ -26,6 +27,8 @@ interface StudioEditorProps {
 
 /** A window whose long side is under this size gets tighter gaps and the narrow sidebar. */
 const COMPACT_WINDOW_SIZE = 740;
+/** Fits the whole sidebar at the default font scale. On a tablet the preview takes the rest. */
+const MAX_TOOLS_HEIGHT = 450;
 
 /** The preview, tabs and panel. Every layout has the same element tree, so rotation keeps all state. */
 export function StudioEditor({
@@ -34,11 +37,13 @@ export function StudioEditor({
   onNext,
 }: StudioEditorProps): ReactElement {
   const { width, height, isLandscape, isTablet, isWide } = useWindowLayout();
+  const { fontScale } = useWindowDimensions();
   const padding = useScreenPadding();
   const isTyping = useIsSoftKeyboardVisible();
   const [tab, setTab] = useState(STUDIO_TABS[0]);
   const [selection, setSelection] = useState(INITIAL_SELECTION);
   const isCompact = Math.max(width, height) < COMPACT_WINDOW_SIZE;
+  const maxToolsHeight = MAX_TOOLS_HEIGHT * Math.max(fontScale, 1);
   const gap = isCompact ? spacing.sm : spacing.md;
 
   function listOutlinedKeys(): number[] {
@@ -57,6 +62,14 @@ export function StudioEditor({
       setSelection(current => selectKey(current, keyIndex));
     }
   }
+
+  const panel = (
+    <tab.Panel
+      design={design}
+      selection={selection}
+      onSelectionChange={setSelection}
+    />
+  );
 
   return (
     <View
@@ -80,7 +93,7 @@ export function StudioEditor({
         style={[
           styles.tools,
           isWide && styles.withSidebar,
-          !isLandscape && styles.belowPreview,
+          !isLandscape && [styles.belowPreview, { maxHeight: maxToolsHeight }],
           { gap },
         ]}
       >
@@ -92,13 +105,14 @@ export function StudioEditor({
             hasInlineLabels={isTablet || (isLandscape && !isCompact)}
           />
         )}
-        <PanelCard key={tab.id} label={studioStrings.tabs[tab.id]}>
-          <tab.Panel
-            design={design}
-            selection={selection}
-            onSelectionChange={setSelection}
-          />
-        </PanelCard>
+        <Card
+          key={tab.id}
+          role="tabpanel"
+          aria-label={studioStrings.tabs[tab.id]}
+          style={styles.panel}
+        >
+          {tab.isList ? panel : <PanelScroll>{panel}</PanelScroll>}
+        </Card>
       </View>
     </View>
   );
@@ -107,9 +121,10 @@ export function StudioEditor({
 const styles = StyleSheet.create({
   body: { flex: 1 },
   sideBySide: { flexDirection: 'row-reverse' },
-  preview: { flex: 0.85 },
-  narrowPreview: { flex: 0.66 },
-  tools: { flex: 1 },
+  preview: { flex: 17 },
+  narrowPreview: { flex: 13 },
+  tools: { flex: 20 },
+  panel: { flex: 1, padding: 0, overflow: 'hidden' },
   withSidebar: { flexDirection: 'row' },
   // Above the on-screen keyboard the preview shrinks first, leaving room for a field and its error.
   belowPreview: { minHeight: 130 },

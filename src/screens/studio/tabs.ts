@@ -19,6 +19,8 @@ export interface StudioTab {
   icon: IconName;
   accent: Accent;
   Panel: ComponentType<PanelProps>;
+  /** The panel is a list that scrolls by itself. */
+  isList?: boolean;
 }
 
 export const STUDIO_TABS: readonly [StudioTab, ...StudioTab[]] = [
@@ -38,7 +40,13 @@ export const STUDIO_TABS: readonly [StudioTab, ...StudioTab[]] = [
   { id: 'case', icon: 'cube-outline', accent: 'amber', Panel: CasePanel },
   { id: 'color', icon: 'palette', accent: 'pink', Panel: ColorPanel },
   { id: 'legends', icon: 'format-text', accent: 'violet', Panel: LegendsPanel },
-  { id: 'scene', icon: 'image-outline', accent: 'cyan', Panel: ScenePanel },
+  {
+    id: 'scene',
+    icon: 'image-outline',
+    accent: 'cyan',
+    Panel: ScenePanel,
+    isList: true,
+  },
   { id: 'led', icon: 'lightbulb-on-outline', accent: 'amber', Panel: LedPanel },
   { id: 'effects', icon: 'creation', accent: 'violet', Panel: EffectsPanel },
   { id: 'vibration', icon: 'vibrate', accent: 'red', Panel: VibrationPanel },

@@ -45,8 +45,14 @@ export function EffectsPanel({ design }: PanelProps): ReactElement {
       {isMotionReduced && (
         <Notice message={strings.reducedMotion} testID="studio-motion-notice" />
       )}
-      <PanelSection title={strings.layers}>
-        <OptionGrid role="group" label={strings.layers} minCellWidth={90}>
+      <PanelSection title={strings.layers} isStretched>
+        <OptionGrid
+          role="group"
+          label={strings.layers}
+          minCellWidth={90}
+          maxColumnCount={3}
+          isStretched
+        >
           {EFFECTS.map(effect => (
             <OptionTile
               key={effect}
@@ -61,8 +67,13 @@ export function EffectsPanel({ design }: PanelProps): ReactElement {
           ))}
         </OptionGrid>
       </PanelSection>
-      <PanelSection title={strings.burst}>
-        <OptionGrid label={strings.burst} minCellWidth={80}>
+      <PanelSection title={strings.burst} isStretched>
+        <OptionGrid
+          label={strings.burst}
+          minCellWidth={80}
+          maxColumnCount={4}
+          isStretched
+        >
           {[null, ...BURSTS].map(burst => {
             const name = burst ?? 'none';
             return (

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { SliderRow } from '../../../components/controls/SliderRow';
-import { Keycap } from '../../../components/keyboard/Keycap';
 import { MAX_HEIGHT_MM, MIN_HEIGHT_MM } from '../../../domain/design';
 import { useRuntime } from '../../../hooks/useRuntime';
 import { heightPanelStrings as strings } from '../../../localization/studio';
+import { HeightSwatch } from '../parts/HeightSwatch';
 import { OptionGrid } from '../parts/OptionGrid';
 import { OptionTile } from '../parts/OptionTile';
 import { PanelHint } from '../parts/PanelHint';
@@ -31,7 +31,7 @@ export function HeightPanel({ design }: PanelProps): ReactElement {
         onChangeEnd={studio.closeEditGroup}
         testID="studio-height-slider"
       />
-      <OptionGrid label={strings.presetsLabel} minCellWidth={64}>
+      <OptionGrid label={strings.presetsLabel} minCellWidth={64} isStretched>
         {PRESETS.map(({ id, heightMm }) => (
           <OptionTile
             key={id}
@@ -40,7 +40,10 @@ export function HeightPanel({ design }: PanelProps): ReactElement {
             onPress={() => studio.editDesign({ heightMm })}
             testID={`studio-height-option-${id}`}
           >
-            <Keycap {...getKeycapProps(design)} heightMm={heightMm} />
+            <HeightSwatch
+              heightMm={heightMm}
+              color={getKeycapProps(design).color}
+            />
           </OptionTile>
         ))}
       </OptionGrid>

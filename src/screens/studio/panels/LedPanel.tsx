@@ -62,8 +62,12 @@ export function LedPanel({ design }: PanelProps): ReactElement {
         onChange={on => editLed({ on })}
         testID="studio-led-toggle"
       />
-      <PanelSection title={strings.mode}>
-        <OptionGrid label={strings.mode} minCellWidth={MIN_CELL_WIDTH}>
+      <PanelSection title={strings.mode} isStretched>
+        <OptionGrid
+          label={strings.mode}
+          minCellWidth={MIN_CELL_WIDTH}
+          isStretched
+        >
           {LED_MODES.map((mode, index) => (
             <OptionTile
               key={mode}
@@ -81,8 +85,12 @@ export function LedPanel({ design }: PanelProps): ReactElement {
           ))}
         </OptionGrid>
       </PanelSection>
-      <PanelSection title={strings.color}>
-        <OptionGrid label={strings.color} minCellWidth={MIN_CELL_WIDTH}>
+      <PanelSection title={strings.color} isStretched>
+        <OptionGrid
+          label={strings.color}
+          minCellWidth={MIN_CELL_WIDTH}
+          isStretched
+        >
           {LED_COLORS.map((color, index) => (
             <OptionTile
               key={color}

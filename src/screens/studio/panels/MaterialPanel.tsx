@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Keycap } from '../../../components/keyboard/Keycap';
+import { FittedKeycap } from '../../../components/keyboard/FittedKeycap';
 import { MATERIALS } from '../../../domain/design';
 import { useRuntime } from '../../../hooks/useRuntime';
 import { materialNames } from '../../../localization/design';
@@ -12,11 +12,18 @@ import { OptionTile } from '../parts/OptionTile';
 import { PanelHint } from '../parts/PanelHint';
 import { getKeycapProps, type PanelProps } from './panelProps';
 
+const MIN_SWATCH_SIZE = 48;
+
 export function MaterialPanel({ design }: PanelProps): ReactElement {
   const { studio } = useRuntime();
   return (
     <>
-      <OptionGrid label={studioStrings.tabs.material} minCellWidth={68}>
+      <OptionGrid
+        label={studioStrings.tabs.material}
+        minCellWidth={68}
+        maxColumnCount={4}
+        isStretched
+      >
         {MATERIALS.map(material => (
           <OptionTile
             key={material}
@@ -25,7 +32,11 @@ export function MaterialPanel({ design }: PanelProps): ReactElement {
             onPress={() => studio.editDesign({ material })}
             testID={`studio-material-option-${material}`}
           >
-            <Keycap {...getKeycapProps(design)} material={material} />
+            <FittedKeycap
+              {...getKeycapProps(design)}
+              material={material}
+              minSize={MIN_SWATCH_SIZE}
+            />
           </OptionTile>
         ))}
       </OptionGrid>

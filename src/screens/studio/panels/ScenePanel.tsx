@@ -1,11 +1,9 @@
 import { type ReactElement, useState } from 'react';
-import { ActivityIndicator, View } from 'react-native';
-import { useStore } from 'zustand';
-import { Icon } from '../../../components/controls/Icon';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { Notice } from '../../../components/controls/Notice';
-import { DesignBackground } from '../../../components/scenes/DesignBackground';
 import { SceneBackground } from '../../../components/scenes/SceneBackground';
-import { type SceneId, SCENES } from '../../../data/scenes';
+import { type Scene, SCENES } from '../../../data/scenes';
+import { useColumnCount } from '../../../hooks/useColumnCount';
 import { useDesignScene } from '../../../hooks/useDesignScene';
 import { useRuntime } from '../../../hooks/useRuntime';
 import {
@@ -13,95 +11,98 @@ import {
   studioStrings,
 } from '../../../localization/studio';
 import type { PhotoImportResult } from '../../../services/photos';
-import { COLORS } from '../../../styles/colors';
-import { createThemedStyles, useColors } from '../../../styles/theme';
-import { radii, spacing } from '../../../styles/tokens';
-import { OptionGrid } from '../parts/OptionGrid';
+import { spacing } from '../../../styles/tokens';
 import { OptionTile } from '../parts/OptionTile';
-import { type PanelProps, SWATCH_SIZE } from './panelProps';
+import { PhotoTile } from '../parts/PhotoTile';
+import { SceneSwatch } from '../parts/SceneSwatch';
+import type { PanelProps } from './panelProps';
 
+type SceneOption = Scene | 'photo';
+
+const OPTIONS: readonly SceneOption[] = ['photo', ...SCENES];
+const MIN_CELL_WIDTH = 112;
+const MAX_COLUMN_COUNT = 5;
+
+/** A virtualised list, because each scene is about 40 SVG nodes. */
 export function ScenePanel({ design }: PanelProps): ReactElement {
   const { studio } = useRuntime();
-  const styles = useStyles();
-  const colors = useColors();
   const scene = useDesignScene(design);
   const [result, setResult] = useState<PhotoImportResult | null>(null);
-  const isImporting = useStore(
-    studio.store,
-    ({ importFileName }) => importFileName !== null,
+  const { columnCount, handleLayout } = useColumnCount(
+    MIN_CELL_WIDTH,
+    MAX_COLUMN_COUNT,
   );
-  const hasPhoto = scene.kind === 'photo';
-  const isPhotoMissing = design.scenePhotoUri !== null && !hasPhoto;
-  const iconColor = hasPhoto ? COLORS.dark.text : colors.primary;
 
   async function choosePhoto(): Promise<void> {
     setResult(await studio.importPhoto());
   }
 
-  function choosePreset(sceneId: SceneId): void {
-    setResult(null);
-    studio.editDesign({ sceneId, scenePhotoUri: null });
+  function renderPreset({ id, name }: Scene): ReactElement {
+    return (
+      <OptionTile
+        label={name}
+        isSelected={scene.kind === 'preset' && scene.sceneId === id}
+        onPress={() => {
+          setResult(null);
+          studio.editDesign({ sceneId: id, scenePhotoUri: null });
+        }}
+        testID={`studio-scene-option-${id}`}
+      >
+        <SceneSwatch>
+          <SceneBackground sceneId={id} />
+        </SceneSwatch>
+      </OptionTile>
+    );
   }
 
-  return (
-    <>
-      {result === 'denied' || result === 'failed' ? (
+  function renderNotice(): ReactElement | null {
+    if (result === 'denied' || result === 'failed') {
+      return (
         <Notice
           tone={result === 'denied' ? 'warning' : 'error'}
           message={strings[result]}
           testID="studio-photo-notice"
         />
-      ) : (
-        isPhotoMissing && (
-          <Notice message={strings.missing} testID="studio-photo-notice" />
-        )
+      );
+    }
+    const isPhotoMissing =
+      design.scenePhotoUri !== null && scene.kind === 'preset';
+    return isPhotoMissing ? (
+      <Notice message={strings.missing} testID="studio-photo-notice" />
+    ) : null;
+  }
+
+  const notice = renderNotice();
+  return (
+    <FlatList
+      // FlatList cannot change `numColumns` while mounted.
+      key={columnCount}
+      role="radiogroup"
+      aria-label={studioStrings.tabs.scene}
+      data={OPTIONS}
+      numColumns={columnCount}
+      keyExtractor={option => (option === 'photo' ? option : option.id)}
+      renderItem={({ item }) => (
+        <View style={[styles.cell, { width: `${100 / columnCount}%` }]}>
+          {item === 'photo' ? (
+            <PhotoTile design={design} onPress={choosePhoto} />
+          ) : (
+            renderPreset(item)
+          )}
+        </View>
       )}
-      <OptionGrid label={studioStrings.tabs.scene} minCellWidth={108}>
-        <OptionTile
-          label={hasPhoto ? strings.changePhoto : strings.ownPhoto}
-          isSelected={hasPhoto}
-          isDisabled={isImporting}
-          onPress={choosePhoto}
-          testID="studio-scene-option-photo"
-        >
-          <View style={styles.swatch}>
-            {hasPhoto && <DesignBackground design={design} />}
-            <View>
-              {isImporting ? (
-                <ActivityIndicator aria-hidden color={iconColor} />
-              ) : (
-                <Icon name="image-plus" size={26} color={iconColor} />
-              )}
-            </View>
-          </View>
-        </OptionTile>
-        {SCENES.map(({ id, name }) => (
-          <OptionTile
-            key={id}
-            label={name}
-            isSelected={scene.kind === 'preset' && scene.sceneId === id}
-            onPress={() => choosePreset(id)}
-            testID={`studio-scene-option-${id}`}
-          >
-            <View style={styles.swatch}>
-              <SceneBackground sceneId={id} />
-            </View>
-          </OptionTile>
-        ))}
-      </OptionGrid>
-    </>
+      ListHeaderComponent={notice && <View style={styles.cell}>{notice}</View>}
+      initialNumToRender={3}
+      maxToRenderPerBatch={1}
+      windowSize={2}
+      onLayout={handleLayout}
+      testID="studio-scene-list"
+      contentContainerStyle={styles.content}
+    />
   );
 }
 
-const useStyles = createThemedStyles(colors => ({
-  swatch: {
-    alignSelf: 'stretch',
-    alignItems: 'center',
-    justifyContent: 'center',
-    height: SWATCH_SIZE + spacing.sm,
-    marginHorizontal: spacing.xs,
-    borderRadius: radii.sm,
-    overflow: 'hidden',
-    backgroundColor: colors.card,
-  },
-}));
+const styles = StyleSheet.create({
+  content: { padding: spacing.sm },
+  cell: { padding: spacing.xs },
+});

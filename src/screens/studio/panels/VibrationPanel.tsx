@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { IconTile } from '../../../components/controls/IconTile';
 import { Notice } from '../../../components/controls/Notice';
 import { SliderRow } from '../../../components/controls/SliderRow';
 import { getHapticIntensity } from '../../../domain/keyFeel';
@@ -10,13 +9,14 @@ import { vibrationPanelStrings as strings } from '../../../localization/studio';
 import { OptionGrid } from '../parts/OptionGrid';
 import { OptionTile } from '../parts/OptionTile';
 import { PanelHint } from '../parts/PanelHint';
+import { VibrationSwatch } from '../parts/VibrationSwatch';
 import type { PanelProps } from './panelProps';
 
 const PRESETS = [
-  { id: 'off', vibration: 0, icon: 'vibrate-off' },
-  { id: 'light', vibration: 35, icon: 'signal-cellular-1' },
-  { id: 'firm', vibration: 70, icon: 'signal-cellular-2' },
-  { id: 'full', vibration: 100, icon: 'signal-cellular-3' },
+  { id: 'off', vibration: 0 },
+  { id: 'light', vibration: 35 },
+  { id: 'firm', vibration: 70 },
+  { id: 'full', vibration: 100 },
 ] as const;
 
 function explainNoVibration(
@@ -53,6 +53,19 @@ export function VibrationPanel({ design }: PanelProps): ReactElement {
         onChangeEnd={studio.closeEditGroup}
         testID="studio-vibration-slider"
       />
+      <OptionGrid label={strings.presetsLabel} minCellWidth={64} isStretched>
+        {PRESETS.map(({ id, vibration }) => (
+          <OptionTile
+            key={id}
+            label={strings.presets[id]}
+            isSelected={vibration === design.vibration}
+            onPress={() => applyVibration(vibration)}
+            testID={`studio-vibration-option-${id}`}
+          >
+            <VibrationSwatch vibration={vibration} />
+          </OptionTile>
+        ))}
+      </OptionGrid>
       {getHapticIntensity(design, masterVibration) === 0 ? (
         <Notice
           icon="vibrate-off"
@@ -62,19 +75,6 @@ export function VibrationPanel({ design }: PanelProps): ReactElement {
       ) : (
         <PanelHint text={strings.hint} />
       )}
-      <OptionGrid label={strings.presetsLabel} minCellWidth={64}>
-        {PRESETS.map(({ id, vibration, icon }) => (
-          <OptionTile
-            key={id}
-            label={strings.presets[id]}
-            isSelected={vibration === design.vibration}
-            onPress={() => applyVibration(vibration)}
-            testID={`studio-vibration-option-${id}`}
-          >
-            <IconTile icon={icon} accent="red" size={32} />
-          </OptionTile>
-        ))}
-      </OptionGrid>
     </>
   );
 }

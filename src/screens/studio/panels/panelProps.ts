@@ -9,13 +9,11 @@ export interface PanelProps {
   onSelectionChange: (selection: KeySelection) => void;
 }
 
-export const SWATCH_SIZE = 52;
-
 /** The look of one key of `design`, for a swatch. */
 export function getKeycapProps(
   { capColors, material, heightMm }: DesignContent,
   keyIndex = 0,
-): CapFaceProps {
+): Omit<CapFaceProps, 'size'> {
   const color = capColors[keyIndex] ?? CAP_COLORS[0].hex;
-  return { size: SWATCH_SIZE, color, material, heightMm };
+  return { color, material, heightMm };
 }

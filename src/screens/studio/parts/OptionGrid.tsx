@@ -1,10 +1,6 @@
-import { Children, type ReactElement, type ReactNode, useState } from 'react';
-import {
-  StyleSheet,
-  useWindowDimensions,
-  View,
-  type ViewStyle,
-} from 'react-native';
+import { Children, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
+import { useColumnCount } from '../../../hooks/useColumnCount';
 import { spacing } from '../../../styles/tokens';
 
 interface OptionGridProps {
@@ -12,40 +8,43 @@ interface OptionGridProps {
   label: string;
   role?: 'radiogroup' | 'group';
   /** In dp at the default font scale, including the gap. */
-  minCellWidth?: number;
+  minCellWidth: number;
+  maxColumnCount?: number;
+  /** The cells grow into the panel's free height and into the gap of an incomplete row. */
+  isStretched?: boolean;
   children: ReactNode;
 }
-
-const DEFAULT_MIN_CELL_WIDTH = 76;
 
 /** Lays its children out in equal columns that fill the width, balanced across the rows. */
 export function OptionGrid({
   label,
   role = 'radiogroup',
-  minCellWidth = DEFAULT_MIN_CELL_WIDTH,
+  minCellWidth,
+  maxColumnCount,
+  isStretched,
   children,
 }: OptionGridProps): ReactElement {
-  const { fontScale } = useWindowDimensions();
-  const [width, setWidth] = useState(0);
-  const cellCount = Children.toArray(children).length;
-  const maxColumnCount = Math.floor(
-    width / (minCellWidth * Math.max(fontScale, 1)),
+  const { width, columnCount, handleLayout } = useColumnCount(
+    minCellWidth,
+    maxColumnCount,
   );
-  const rowCount = Math.ceil(cellCount / Math.max(maxColumnCount, 1));
+  const cellCount = Children.toArray(children).length;
+  const rowCount = Math.ceil(cellCount / columnCount);
   // Slightly under the exact share, so that rounding errors never wrap the last column.
   const cellPercent = Math.floor(999 / Math.ceil(cellCount / rowCount)) / 10;
   const cellStyle: ViewStyle =
     width > 0 ? { width: `${cellPercent}%` } : styles.unmeasured;
+  const stretchStyle = isStretched && styles.stretched;
 
   return (
     <View
       role={role}
       aria-label={label}
-      onLayout={event => setWidth(event.nativeEvent.layout.width)}
-      style={styles.grid}
+      onLayout={handleLayout}
+      style={[styles.grid, stretchStyle]}
     >
       {Children.map(children, child => (
-        <View style={[styles.cell, cellStyle]}>{child}</View>
+        <View style={[styles.cell, cellStyle, stretchStyle]}>{child}</View>
       ))}
     </View>
   );
@@ -55,8 +54,10 @@ const styles = StyleSheet.create({
   grid: {
     flexDirection: 'row',
     flexWrap: 'wrap',
+    alignContent: 'stretch',
     margin: -spacing.xs,
   },
   cell: { padding: spacing.xs },
+  stretched: { flexGrow: 1 },
   unmeasured: { opacity: 0 },
 });

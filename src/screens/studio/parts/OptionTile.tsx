@@ -59,6 +59,7 @@ const useStyles = createThemedStyles(colors => ({
   tile: {
     flexGrow: 1,
     alignItems: 'center',
+    justifyContent: 'center',
     gap: spacing.xs,
     paddingHorizontal: 2,
     paddingVertical: 6,

@@ -5,15 +5,18 @@ import { spacing } from '../../../styles/tokens';
 
 interface PanelSectionProps {
   title: string;
+  /** Grows into the panel's free height. */
+  isStretched?: boolean;
   children: ReactNode;
 }
 
 export function PanelSection({
   title,
+  isStretched,
   children,
 }: PanelSectionProps): ReactElement {
   return (
-    <View style={styles.section}>
+    <View style={[styles.section, isStretched && styles.stretched]}>
       <AppText variant="smallLabel" color="secondaryText">
         {title}
       </AppText>
@@ -24,4 +27,5 @@ export function PanelSection({
 
 const styles = StyleSheet.create({
   section: { gap: spacing.sm },
+  stretched: { flexGrow: 1 },
 });

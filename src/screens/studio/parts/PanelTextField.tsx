@@ -7,7 +7,7 @@ import {
 import { View } from 'react-native';
 import { TextField } from '../../../components/controls/TextField';
 import { useRuntime } from '../../../hooks/useRuntime';
-import { FocusedFieldContext } from './PanelCard';
+import { FocusedFieldContext } from './PanelScroll';
 
 interface PanelTextFieldProps extends Omit<
   ComponentProps<typeof TextField>,
@@ -16,7 +16,7 @@ interface PanelTextFieldProps extends Omit<
   onBlur?: () => void;
 }
 
-/** Must be a direct child of `PanelCard`, which keeps it visible. Losing focus ends the undo step. */
+/** Must be a direct child of `PanelScroll`, which keeps it visible. Losing focus ends the undo step. */
 export function PanelTextField({
   onBlur,
   ...fieldProps

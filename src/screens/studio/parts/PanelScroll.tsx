@@ -6,11 +6,9 @@ import {
   useRef,
 } from 'react';
 import { ScrollView, type ScrollViewInstance, StyleSheet } from 'react-native';
-import { Card } from '../../../components/controls/Card';
 import { spacing } from '../../../styles/tokens';
 
-interface PanelCardProps {
-  label: string;
+interface PanelScrollProps {
   children: ReactNode;
 }
 
@@ -19,8 +17,8 @@ export const FocusedFieldContext = createContext<
   (offsetY: number | null) => void
 >(() => {});
 
-/** The scrolling card of one tab. When the on-screen keyboard shrinks it, the focused field moves to its top. */
-export function PanelCard({ label, children }: PanelCardProps): ReactElement {
+/** The scrolling content of one tab. When the on-screen keyboard shrinks it, the focused field moves to its top. */
+export function PanelScroll({ children }: PanelScrollProps): ReactElement {
   const scrollRef = useRef<ScrollViewInstance>(null);
   const fieldOffsetRef = useRef<number | null>(null);
 
@@ -36,24 +34,21 @@ export function PanelCard({ label, children }: PanelCardProps): ReactElement {
   }
 
   return (
-    <Card role="tabpanel" aria-label={label} style={styles.card}>
-      <ScrollView
-        ref={scrollRef}
-        keyboardShouldPersistTaps="handled"
-        onLayout={revealFocusedField}
-        onContentSizeChange={revealFocusedField}
-        testID="studio-panel-scroll"
-        contentContainerStyle={styles.content}
-      >
-        <FocusedFieldContext value={setFieldOffset}>
-          {children}
-        </FocusedFieldContext>
-      </ScrollView>
-    </Card>
+    <ScrollView
+      ref={scrollRef}
+      keyboardShouldPersistTaps="handled"
+      onLayout={revealFocusedField}
+      onContentSizeChange={revealFocusedField}
+      testID="studio-panel-scroll"
+      contentContainerStyle={styles.content}
+    >
+      <FocusedFieldContext value={setFieldOffset}>
+        {children}
+      </FocusedFieldContext>
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { flex: 1, padding: 0, overflow: 'hidden' },
-  content: { gap: spacing.md, padding: spacing.md },
+  content: { flexGrow: 1, gap: spacing.md, padding: spacing.md },
 });
