@@ -5,7 +5,8 @@ function formatMinutes(minutes: number): string {
 }
 
 export const sessionStrings = {
-  tagline: 'Typing to drift off to',
+  // No-break spaces keep the last words together when the line wraps.
+  tagline: 'Typing to drift\u00A0off\u00A0to',
   introduction:
     'It keeps playing with your screen locked, then gently fades away.',
   length: 'Length',

@@ -30,7 +30,8 @@ export function PlayLayout({ player }: PlayLayoutProps): ReactElement {
   const [isFocusMode, setIsFocusMode] = useFocusMode();
   const { isWide } = useWindowLayout();
   const { paddingLeft, paddingRight, paddingBottom } = useScreenPadding();
-  const paddingTop = useSafeAreaInsets().top + spacing.md;
+  const insets = useSafeAreaInsets();
+  const paddingTop = insets.top + spacing.md;
   const { height, fontScale } = useWindowDimensions();
   const hasSidebar = isWide && !isFocusMode;
   const minHeight = Math.min(
@@ -40,7 +41,10 @@ export function PlayLayout({ player }: PlayLayoutProps): ReactElement {
 
   return (
     <View style={[styles.layout, hasSidebar && styles.row]}>
-      <View style={styles.stage}>
+      {/* Beside the sidebar, the stage's content needs no right inset. */}
+      <View
+        style={[styles.stage, hasSidebar && { marginRight: -insets.right }]}
+      >
         {!isFocusMode && (
           <ScreenHeader title={sectionTitles.play} isOverScene>
             <IconButton

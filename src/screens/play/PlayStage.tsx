@@ -12,24 +12,24 @@ interface PlayStageProps {
   isFocusMode: boolean;
 }
 
-/** Keeps the keyboard smaller than the stage, so that bursts open around it. */
-const BURST_MARGIN = 48;
+/** A share of the window's width. It keeps the keyboard smaller than the stage, so that bursts open around it. */
+const BURST_MARGIN_RATIO = 0.02;
 
 /** The kit's keyboard, inside the safe area and clear of the controls. */
 export function PlayStage({
   keyboardRef,
   isFocusMode,
 }: PlayStageProps): ReactElement {
-  const { isWide, isLandscape, isTablet } = useWindowLayout();
+  const { width, isWide, isLandscape, isTablet } = useWindowLayout();
   const { paddingLeft, paddingRight, paddingBottom } = useScreenPadding();
   const insets = useSafeAreaInsets();
 
-  const sideMargin = isFocusMode && !isWide ? 0 : BURST_MARGIN;
+  const sideMargin = isWide ? width * BURST_MARGIN_RATIO : 0;
   // On a phone in landscape, the focus controls fit beside the keyboard.
   const controlsHeight = isLandscape && !isTablet ? 0 : MIN_TOUCH_SIZE;
   const verticalMargins = isFocusMode
     ? { marginTop: insets.top + spacing.lg + controlsHeight }
-    : { marginBottom: isWide ? paddingBottom : spacing.lg };
+    : { marginBottom: isWide ? paddingBottom : spacing.md };
 
   return (
     <PlayableKeyboard

@@ -122,7 +122,7 @@ const styles = StyleSheet.create({
   body: { flex: 1 },
   sideBySide: { flexDirection: 'row-reverse' },
   preview: { flex: 17 },
-  narrowPreview: { flex: 13 },
+  narrowPreview: { flex: 13.3 },
   tools: { flex: 20 },
   panel: { flex: 1, padding: 0, overflow: 'hidden' },
   withSidebar: { flexDirection: 'row' },

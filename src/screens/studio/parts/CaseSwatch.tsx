@@ -9,7 +9,6 @@ import {
   resizeKeyboard,
 } from '../../../domain/designEdits';
 import type { Size } from '../../../domain/keyboardLayout';
-import { EMPTY_LEGEND } from '../../../domain/legend';
 import { radii, spacing } from '../../../styles/tokens';
 
 interface CaseSwatchProps {
@@ -17,33 +16,32 @@ interface CaseSwatchProps {
   caseType: CaseType;
 }
 
-/** The keyboard's side, relative to the swatch's longer side. */
-const ZOOM = 1.9;
-/** The scene left visible past the corner, relative to the swatch's shorter side. */
-const MARGIN_RATIO = 0.12;
+/** Wide enough to cross the widest swatch. */
+const KEY_COUNT = 9;
+/** The keyboard's side, relative to the swatch's height. */
+const ZOOM = 4.6;
+/** The scene left visible past the corner, relative to the swatch's height. */
+const MARGIN_RATIO = 0.1;
 
 /** A close-up of the case's front corner, where its face and its wall both show. */
 export function CaseSwatch({
   design,
   caseType,
 }: CaseSwatchProps): ReactElement {
-  const singleKeyDesign = {
+  const swatchDesign = {
     ...design,
-    ...resizeKeyboard(design, 1),
-    legends: [EMPTY_LEGEND],
+    ...resizeKeyboard(design, KEY_COUNT),
+    legends: [],
+    led: { ...design.led, on: false },
     caseType,
   };
 
-  function renderCorner({ width, height }: Size): ReactElement {
-    const side = Math.max(width, height) * ZOOM;
-    const margin = Math.min(width, height) * MARGIN_RATIO;
+  function renderCorner({ height }: Size): ReactElement {
+    const side = height * ZOOM;
+    const margin = height * MARGIN_RATIO;
     return (
       <View style={[styles.corner, { right: margin, bottom: margin }]}>
-        <KeyboardThumbnail
-          design={singleKeyDesign}
-          width={side}
-          height={side}
-        />
+        <KeyboardThumbnail design={swatchDesign} width={side} height={side} />
       </View>
     );
   }

@@ -9,12 +9,14 @@ interface HeightSwatchProps {
   color: string;
 }
 
-const UNITS_PER_MM = 5.2;
-const CAP_BOTTOM = 70;
+const UNITS_PER_MM = 4.8;
+const CAP_BOTTOM = 64;
 const CAP_LEFT = 10;
 const CAP_RIGHT = 90;
 /** Horizontal inset of each side per unit of height. */
 const TAPER = 0.2;
+const HOUSING_PATH = 'M17 86l7-14h52l7 14z';
+const BASE_PATH = 'M12 85h76v4h-5v8h-66v-8h-5z';
 
 /** A keycap on its switch, seen from the side. */
 export function HeightSwatch({
@@ -29,9 +31,9 @@ export function HeightSwatch({
   const dishPath = `M${left} ${top}Q50 ${top + 7} ${right} ${top}`;
   return (
     <SwatchDrawing>
-      <Rect x={43} y={68} width={14} height={14} fill={colors.primary} />
-      <Path d="M24 94l5-15h42l5 15z" fill={colors.secondaryText} />
-      <Rect x={2} y={92} width={96} height={6} rx={3} fill={colors.border} />
+      <Rect x={41} y={60} width={18} height={14} fill={colors.accents.red} />
+      <Path d={HOUSING_PATH} fill={colors.secondaryText} fillOpacity={0.45} />
+      <Path d={BASE_PATH} fill={colors.secondaryText} />
       <Path
         d={`${dishPath}L${CAP_RIGHT} ${CAP_BOTTOM}H${CAP_LEFT}Z`}
         fill={color}

@@ -15,6 +15,9 @@ interface OptionGridProps {
   children: ReactNode;
 }
 
+/** Stops a stretched row from growing far past its swatches in a tall panel. */
+const MAX_CELL_ASPECT_RATIO = 2.4;
+
 /** Lays its children out in equal columns that fill the width, balanced across the rows. */
 export function OptionGrid({
   label,
@@ -35,13 +38,19 @@ export function OptionGrid({
   const cellStyle: ViewStyle =
     width > 0 ? { width: `${cellPercent}%` } : styles.unmeasured;
   const stretchStyle = isStretched && styles.stretched;
+  const maxHeight =
+    rowCount * width * (cellPercent / 100) * MAX_CELL_ASPECT_RATIO;
 
   return (
     <View
       role={role}
       aria-label={label}
       onLayout={handleLayout}
-      style={[styles.grid, stretchStyle]}
+      style={[
+        styles.grid,
+        stretchStyle,
+        isStretched && width > 0 && { maxHeight },
+      ]}
     >
       {Children.map(children, child => (
         <View style={[styles.cell, cellStyle, stretchStyle]}>{child}</View>
