@@ -55,7 +55,7 @@ export function ScenePanel({ design }: PanelProps): ReactElement {
     );
   }
 
-  function renderNotice(): ReactElement | null {
+  function renderNotice(): ReactElement | undefined {
     if (result === 'denied' || result === 'failed') {
       return (
         <Notice
@@ -69,7 +69,7 @@ export function ScenePanel({ design }: PanelProps): ReactElement {
       design.scenePhotoUri !== null && scene.kind === 'preset';
     return isPhotoMissing ? (
       <Notice message={strings.missing} testID="studio-photo-notice" />
-    ) : null;
+    ) : undefined;
   }
 
   const notice = renderNotice();
