@@ -1,6 +1,7 @@
-import { type ReactElement, type ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
+import type { Design } from '../../domain/design';
 import type { KeyboardLayout, Size } from '../../domain/keyboardLayout';
 import { EMPTY_LEGEND } from '../../domain/legend';
 import { useIsScreenActive } from '../../hooks/useIsScreenActive';
@@ -28,6 +29,11 @@ interface KeyboardEffectsProps {
   /** The case and the keys. */
   children: ReactNode;
 }
+
+const NO_EFFECTS: Pick<Design, 'effects' | 'burst'> = {
+  effects: [],
+  burst: null,
+};
 
 function Overlay({ children }: { children: ReactNode }): ReactElement {
   return (
@@ -60,7 +66,10 @@ export function KeyboardEffects({
 }: KeyboardEffectsProps): ReactElement {
   const { led, capColors, legends, material, heightMm } = design;
   const isEnabled = useIsScreenActive();
-  const { effects, burst } = selectVisibleEffects(design, useReducedMotion());
+  const visibleEffects = selectVisibleEffects(design, useReducedMotion());
+  // The layers hold hundreds of views, so they mount in an interruptible render after the keys show.
+  const areLayersMounted = useDeferredValue(true, false);
+  const { effects, burst } = areLayersMounted ? visibleEffects : NO_EFFECTS;
   const palette = useEffectPalette({ led, capColors });
   const layerProps = { layout, motion, isEnabled };
   const keyEffectFlags = {
