@@ -1,9 +1,6 @@
+import { flushPromises } from '../../testing/flushPromises';
 import { getSoundBank } from '../data/soundBanks';
-import {
-  BANK_ID,
-  createAudioFixture,
-  flushPromises,
-} from './testing/audioFixture';
+import { BANK_ID, createAudioFixture } from './testing/audioFixture';
 
 async function createReadyFixture() {
   const fixture = createAudioFixture();

@@ -6,10 +6,6 @@ import { createScheduler } from '../scheduler';
 
 export const BANK_ID = 'brown_tactile';
 
-export function flushPromises() {
-  return new Promise(resolve => setImmediate(resolve));
-}
-
 /** Builds an engine and a scheduler on `audio`, with a manual clock, lifecycle and settings. */
 export function createAudioFixture(audio = createFakeAudio()) {
   const settings = { volume: 100, releaseSound: true };

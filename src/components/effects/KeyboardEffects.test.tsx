@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { createRef, Profiler } from 'react';
 import { getAnimatedStyle } from 'react-native-reanimated';
+import { advanceTime } from '../../../testing/fakeTime';
 import { createKeyboardDriver } from '../../../testing/keyboardDriver';
 import { renderComponent } from '../../../testing/renderComponent';
 import { createTestServices } from '../../../testing/testServices';
@@ -23,15 +24,8 @@ const EVERYTHING = {
 };
 const LONGEST_EFFECT_MS = 2400;
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
-
 function createLed(mode, brightness = 100) {
   return { on: true, mode: LED_MODES.indexOf(mode), color: 0, brightness };
-}
-
-function advanceTime(durationMs) {
-  return act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
 
 async function renderKeyboard(overrides, { isMotionReduced = false } = {}) {

@@ -1,18 +1,15 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { pressElement } from '../../../testing/interactions';
 import { createKeyboardDriver } from '../../../testing/keyboardDriver';
 import { renderApp } from '../../../testing/renderApp';
+import { readStoredData } from '../../../testing/storedData';
 import { createTestServices } from '../../../testing/testServices';
 import { COUNT_IN_DURATION_MS, ROUND_DURATION_MS } from '../../domain/tapGame';
-import { openDatabase } from '../../stores/persistence/database';
-import { createUserStores } from '../../stores/userStores';
-
-jest.useFakeTimers();
 
 const TICK_MS = 100;
 const LIT_KEY_NAME = /, lit$/;
 const UNLIT_KEY_NAME = /^Key \d$/;
 
-const pressElement = testID => fireEvent.press(screen.getByTestId(testID));
 const queryCelebration = () =>
   screen.queryByTestId('effects-celebration-view', {
     includeHiddenElements: true,
@@ -53,8 +50,7 @@ async function renderGame(seed = {}) {
     await advanceTime(ROUND_DURATION_MS);
   }
 
-  const loadStores = () =>
-    createUserStores(openDatabase(services.storage, jest.fn()));
+  const readData = () => readStoredData(services.storage);
   const setSwitches = values => act(() => switches.setState(values));
   return {
     services,
@@ -62,7 +58,7 @@ async function renderGame(seed = {}) {
     tapKey,
     startRound,
     playRound,
-    loadStores,
+    readData,
     setSwitches,
   };
 }
@@ -107,18 +103,18 @@ it('ignores a hit between the deadline and the next timer tick', async () => {
 });
 
 it('saves one score for the selected grid', async () => {
-  const { playRound, advanceTime, loadStores } = await renderGame();
+  const { playRound, advanceTime, readData } = await renderGame();
   await pressElement('game-grid-option-3');
   await playRound(2);
   await advanceTime(ROUND_DURATION_MS);
-  expect(loadStores().gameScores.list()).toMatchObject([{ grid: 3, score: 2 }]);
+  expect(readData().gameScores).toMatchObject([{ grid: 3, score: 2 }]);
 });
 
 it('counts presses as taps', async () => {
-  const { playRound, loadStores, setSwitches } = await renderGame();
+  const { playRound, readData, setSwitches } = await renderGame();
   await playRound(2);
   await setSwitches({ appState: 'background' });
-  expect(loadStores().dailyTaps.list()).toMatchObject([{ taps: 2 }]);
+  expect(readData().dailyTaps).toMatchObject([{ taps: 2 }]);
 });
 
 it('celebrates a new best score, whatever the other grid holds', async () => {
@@ -162,7 +158,7 @@ it.each([
   await game.tapKey(LIT_KEY_NAME);
   await interruptRound(game);
   await game.advanceTime(ROUND_DURATION_MS);
-  expect(game.loadStores().gameScores.list()).toEqual([]);
+  expect(game.readData().gameScores).toEqual([]);
 });
 
 it('keeps a result through backgrounding', async () => {
@@ -173,10 +169,10 @@ it('keeps a result through backgrounding', async () => {
 });
 
 it('saves a refused score on retry', async () => {
-  const { playRound, setSwitches, loadStores } = await renderGame();
+  const { playRound, setSwitches, readData } = await renderGame();
   await setSwitches({ storage: 'full' });
   await playRound(1);
   await setSwitches({ storage: 'available' });
   await pressElement('game-retry-button');
-  expect(loadStores().gameScores.list()).toMatchObject([{ score: 1 }]);
+  expect(readData().gameScores).toMatchObject([{ score: 1 }]);
 });

@@ -1,20 +1,16 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { pressElement } from '../../../testing/interactions';
 import { createKeyboardDriver } from '../../../testing/keyboardDriver';
 import { renderApp } from '../../../testing/renderApp';
+import { readStoredData } from '../../../testing/storedData';
 import { createTestServices } from '../../../testing/testServices';
 import { findCatalogDesign } from '../../data/catalog';
 import { getSoundBank } from '../../data/soundBanks';
-import { openDatabase } from '../../stores/persistence/database';
-import { createUserStores } from '../../stores/userStores';
-
-jest.useFakeTimers();
 
 const CATALOG_DESIGN = findCatalogDesign('night_drive');
 const createRecents = designId => [
   { designId, openedAt: '2027-03-09T09:00:00.000Z' },
 ];
-
-const pressElement = testID => fireEvent.press(screen.getByTestId(testID));
 
 async function renderLab(mode, seed = {}, overrides = {}) {
   const { services, switches } = createTestServices({
@@ -28,8 +24,7 @@ async function renderLab(mode, seed = {}, overrides = {}) {
     services,
     listStartedSamples,
     getLastBankId: () => listStartedSamples().at(-1).bankId,
-    loadStores: () =>
-      createUserStores(openDatabase(services.storage, jest.fn())),
+    readData: () => readStoredData(services.storage),
     setSwitches: values => act(() => switches.setState(values)),
   };
 }
@@ -64,10 +59,10 @@ describe('Compare', () => {
   });
 
   it('does not count presses as taps', async () => {
-    const { loadStores, setSwitches } = await renderLab('compare');
+    const { readData, setSwitches } = await renderLab('compare');
     await tapKey('lab-slot-0');
     await setSwitches({ appState: 'background' });
-    expect(loadStores().dailyTaps.list()).toEqual([]);
+    expect(readData().dailyTaps).toEqual([]);
   });
 });
 
@@ -178,11 +173,11 @@ describe('A/B', () => {
   it('applies to a catalog design through a copy that becomes current', async () => {
     const lab = await renderLab('ab');
     const switchBankId = await applyChallenger(lab);
-    const { designs, recents } = lab.loadStores();
-    expect(designs.list()).toMatchObject([
+    const { designs, recents } = lab.readData();
+    expect(designs).toMatchObject([
       { name: CATALOG_DESIGN.name, isCatalog: false, switchBankId },
     ]);
-    expect(recents.get(designs.list()[0].id)).toBeDefined();
+    expect(recents.map(recent => recent.designId)).toContain(designs[0].id);
   });
 
   it('updates the same copy on a second apply', async () => {
@@ -190,7 +185,7 @@ describe('A/B', () => {
     await applyChallenger(lab);
     await pressElement('lab-restart-button');
     const switchBankId = await applyChallenger(lab);
-    expect(lab.loadStores().designs.list()).toMatchObject([{ switchBankId }]);
+    expect(lab.readData().designs).toMatchObject([{ switchBankId }]);
   });
 
   it('offers no Apply when the current switch wins', async () => {

@@ -1,19 +1,12 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { BackHandler, Linking } from 'react-native';
+import { advanceTime } from '../../../testing/fakeTime';
 import { createKeyboardDriver } from '../../../testing/keyboardDriver';
 import { renderApp } from '../../../testing/renderApp';
+import { readStoredData } from '../../../testing/storedData';
 import { createTestServices, TODAY } from '../../../testing/testServices';
 import { GROOVES } from '../../data/grooves';
 import { DRUM_SOUNDS, DRUM_VOICES } from '../../domain/drumKit';
-import { openDatabase } from '../../stores/persistence/database';
-import { createUserStores, readUserData } from '../../stores/userStores';
-
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
-
-function advanceTime(durationMs) {
-  return act(() => jest.advanceTimersByTimeAsync(durationMs));
-}
 
 /** Advances the audio clock, then draws a frame. */
 async function advanceAudio({ context }, seconds) {
@@ -66,8 +59,7 @@ function expectPaused(audio) {
 }
 
 function readStoredTaps(storage) {
-  return readUserData(createUserStores(openDatabase(storage, jest.fn())))
-    .dailyTaps;
+  return readStoredData(storage).dailyTaps;
 }
 
 test('Play opens with auto mix selected and playing', async () => {

@@ -16,9 +16,6 @@ const GROOVE = parseGroove({
 });
 const FRAME_SECONDS = 0.02;
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
-
 /** Plays GROOVE frame by frame until `playedSeconds`. */
 async function playGroove(playedSeconds) {
   const { context, scheduler } = createAudioFixture();

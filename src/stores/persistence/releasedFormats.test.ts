@@ -1,9 +1,8 @@
 import { createMemoryStorage } from '../../../dev/fakes/storage';
 import exportVersion1 from '../../../testing/fixtures/exportVersion1.json';
 import storageVersion1 from '../../../testing/fixtures/storageVersion1.json';
+import { readStoredData } from '../../../testing/storedData';
 import { parseExport } from '../../domain/exportFile';
-import { createUserStores, readUserData } from '../userStores';
-import { openDatabase } from './database';
 
 // Both fixtures hold the same user data.
 const {
@@ -31,9 +30,7 @@ test('storage of schema version 1 opens whole', () => {
     storage.set(key, JSON.stringify(value)),
   );
 
-  expect(
-    readUserData(createUserStores(openDatabase(storage, jest.fn()))),
-  ).toMatchObject(EXPECTED_DATA);
+  expect(readStoredData(storage)).toMatchObject(EXPECTED_DATA);
 });
 
 test('an export of format version 1 imports whole', () => {
