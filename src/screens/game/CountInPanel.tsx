@@ -1,7 +1,7 @@
-import { type ReactElement, useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import type { ReactElement } from 'react';
 import { AppText } from '../../components/controls/AppText';
 import { COUNT_IN_DURATION_MS } from '../../domain/tapGame';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useCountdown } from '../../hooks/useCountdown';
 import { gameStrings } from '../../localization/game';
 import { KeycapNumber } from './KeycapNumber';
@@ -17,10 +17,7 @@ export function CountInPanel({ onFinish }: CountInPanelProps): ReactElement {
     onFinish,
   });
   const remainingSeconds = Math.ceil(remainingMs / 1000);
-  useEffect(
-    () => AccessibilityInfo.announceForAccessibility(String(remainingSeconds)),
-    [remainingSeconds],
-  );
+  useAnnouncement(String(remainingSeconds));
   return (
     <>
       <AppText variant="largeTitle" role="heading" isCentered>

@@ -1,10 +1,11 @@
-import { type ReactElement, useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { AppText } from '../../components/controls/AppText';
 import { Button } from '../../components/controls/Button';
 import { Notice } from '../../components/controls/Notice';
 import { isNewBestScore } from '../../domain/tapGame';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useRuntime } from '../../hooks/useRuntime';
 import { commonStrings } from '../../localization/common';
 import { gameStrings } from '../../localization/game';
@@ -32,10 +33,7 @@ export function ResultPanel({
     ? gameStrings.newBest
     : gameStrings.timeUp;
   const points = gameStrings.formatPoints(record.score);
-  useEffect(
-    () => AccessibilityInfo.announceForAccessibility(`${title} ${points}`),
-    [title, points],
-  );
+  useAnnouncement(`${title} ${points}`);
 
   return (
     <>

@@ -1,7 +1,8 @@
-import { type ReactElement, useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/controls/AppText';
 import type { GameRound } from '../../domain/tapGame';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { gameStrings } from '../../localization/game';
 import { spacing } from '../../styles/tokens';
 import { RoundStatistics } from './RoundStatistics';
@@ -13,10 +14,7 @@ interface RoundPanelProps {
 }
 
 export function RoundPanel({ round, onFinish }: RoundPanelProps): ReactElement {
-  useEffect(
-    () => AccessibilityInfo.announceForAccessibility(gameStrings.go),
-    [],
-  );
+  useAnnouncement(gameStrings.go);
   return (
     <>
       <View style={styles.row}>

@@ -1,5 +1,5 @@
-import { type ReactElement, useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/controls/AppText';
 import { Keycap } from '../../components/keyboard/Keycap';
 import { getSoundBank } from '../../data/soundBanks';
@@ -10,6 +10,7 @@ import {
   STREAK_TO_ADVANCE,
 } from '../../domain/guessGame';
 import { EMPTY_LEGEND, type Legend } from '../../domain/legend';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { guessStrings } from '../../localization/lab';
 import { useColors } from '../../styles/theme';
@@ -58,10 +59,7 @@ export function GuessStatus({ round }: GuessStatusProps): ReactElement {
   const { titleVariant, detailVariant, capSize } =
     SIZE_CLASSES[isTablet ? 'large' : phoneSizeClass];
   const { title, detail } = formatMessages(round);
-  useEffect(
-    () => AccessibilityInfo.announceForAccessibility(`${title} ${detail}`),
-    [title, detail],
-  );
+  useAnnouncement(`${title} ${detail}`);
 
   return (
     <View style={styles.status}>

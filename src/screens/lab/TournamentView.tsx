@@ -5,6 +5,7 @@ import { AppText } from '../../components/controls/AppText';
 import { Button } from '../../components/controls/Button';
 import { getSoundBank } from '../../data/soundBanks';
 import { MAX_ROUND_COUNT, type Side, SIDES } from '../../domain/tournament';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useRuntime } from '../../hooks/useRuntime';
 import { tournamentStrings } from '../../localization/lab';
 import type { LabStore } from '../../stores/labStore';
@@ -24,6 +25,12 @@ export function TournamentView({ lab }: TournamentViewProps): ReactElement {
     lab.store,
     state => state.tournament,
   );
+  const roundTitle = tournamentStrings.formatRound(
+    roundWinnerIds.length + 1,
+    MAX_ROUND_COUNT,
+  );
+  useAnnouncement(winnerId === null ? roundTitle : null);
+
   if (winnerId !== null) {
     return (
       <WinnerView
@@ -75,16 +82,8 @@ export function TournamentView({ lab }: TournamentViewProps): ReactElement {
     <LabLayout sceneId="aurora" stageFlex={2.2} stage={stage}>
       <View style={[styles.row, styles.header]}>
         <View style={styles.column}>
-          <AppText
-            variant="heading"
-            role="heading"
-            aria-live="polite"
-            testID="lab-round-title"
-          >
-            {tournamentStrings.formatRound(
-              roundWinnerIds.length + 1,
-              MAX_ROUND_COUNT,
-            )}
+          <AppText variant="heading" role="heading" testID="lab-round-title">
+            {roundTitle}
           </AppText>
           <AppText variant="caption" color="secondaryText">
             {tournamentStrings.hint}

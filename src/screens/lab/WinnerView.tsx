@@ -9,6 +9,7 @@ import { KeyboardThumbnail } from '../../components/keyboard/KeyboardThumbnail';
 import { getSoundBank } from '../../data/soundBanks';
 import type { Design } from '../../domain/design';
 import type { BankId } from '../../domain/soundBank';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { tournamentStrings } from '../../localization/lab';
@@ -42,7 +43,11 @@ export function WinnerView({
   const design = useCurrentDesign();
   const isApplied = design.switchBankId === winnerId;
   const designSwitchName = getSoundBank(design.switchBankId).switchName;
+  const switchStatus = isApplied
+    ? tournamentStrings.formatApplied(designSwitchName)
+    : tournamentStrings.formatCurrentSwitch(designSwitchName);
   const winCount = roundWinnerIds.filter(id => id === winnerId).length;
+  useAnnouncement(isApplied ? switchStatus : null);
 
   const stage = (
     <>
@@ -117,12 +122,9 @@ export function WinnerView({
           <AppText
             variant={isTablet ? 'heading' : 'smallLabel'}
             color={isApplied ? 'success' : 'secondaryText'}
-            aria-live="polite"
             testID="lab-design-switch-text"
           >
-            {isApplied
-              ? tournamentStrings.formatApplied(designSwitchName)
-              : tournamentStrings.formatCurrentSwitch(designSwitchName)}
+            {switchStatus}
           </AppText>
           {design.isCatalog && !isApplied && (
             <AppText variant="caption" color="secondaryText">
