@@ -176,7 +176,30 @@ describe('the leaderboard', () => {
   });
 });
 
+describe('a join in progress', () => {
+  it('is replaced by a second join', async () => {
+    await Promise.all(['Ada', 'Bob'].map(runtime.ranking.joinRanking));
+    expect(getServerNames()).toEqual(['Bob']);
+  });
+
+  it('is undone by delete all', async () => {
+    const request = runtime.ranking.joinRanking('Ada');
+    deleteAllData(runtime);
+    await request;
+    expect(runtime.ranking.player.get()).toBeNull();
+    expect(getServerNames()).toEqual([]);
+  });
+});
+
 describe('on a full disk', () => {
+  it('deletes the player on the server after delete all', async () => {
+    await joinRanking();
+    await setSwitches({ storage: 'full' });
+    deleteAllData(runtime);
+    await flushPromises();
+    expect(getServerNames()).toEqual([]);
+  });
+
   it('leaves no player on the server after a failed join', async () => {
     await setSwitches({ storage: 'full' });
     await runtime.ranking.joinRanking('Ada');

@@ -16,15 +16,19 @@ export function startRankingSync({
   if (!ranking) {
     return () => {};
   }
-  const { player, pendingDelete, sendPendingWrites } = ranking;
+  const { player, pendingDelete, cancelJoin, sendPendingWrites } = ranking;
   let deletedPlayerId: string | undefined;
 
   async function handleDataDeletion(phase: 'before' | 'after'): Promise<void> {
     if (phase === 'before') {
+      cancelJoin();
       deletedPlayerId = player.get()?.playerId;
     } else if (deletedPlayerId) {
       // Written after the deletion, which has freed space if the storage was full.
-      pendingDelete.set(deletedPlayerId);
+      if (!pendingDelete.set(deletedPlayerId)) {
+        // This is the last copy of the playerId, so it is kept in memory for the request and its retries.
+        pendingDelete.store.setState(deletedPlayerId, true);
+      }
       await sendPendingWrites();
       if (pendingDelete.get()) {
         toasts.showToast(rankingStrings.deletePending);

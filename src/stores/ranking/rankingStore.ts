@@ -29,8 +29,10 @@ export interface RequestStatus {
 
 export interface RankingStore extends RankingRecords {
   requestStatus: StoreApi<RequestStatus>;
-  /** Stays unjoined if the player cannot be stored. Rejects as `RankingService` does. */
+  /** Replaces a join in progress. Stays unjoined if the player cannot be stored. Rejects as `RankingService` does. */
   joinRanking(name: string): Promise<void>;
+  /** Makes a join in progress delete the player that it creates. */
+  cancelJoin(): void;
   /** Resolves to false if the name cannot be stored. Rejects as `RankingService` does. */
   renamePlayer(name: string): Promise<boolean>;
   /** Leaves on the device and records the pending delete. Returns false if that write fails. */
@@ -72,6 +74,7 @@ export function createRankingStore({
   }));
   const latestRequestNumbers = new Map<LeaderboardId, number>();
   let requestCount = 0;
+  let latestJoinNumber = 0;
 
   const getCurrentWeek = (): DateKey => getRankingWeek(today.refreshDate());
   const isCurrentPlayer = (playerId: string): boolean =>
@@ -137,16 +140,21 @@ export function createRankingStore({
     requestStatus,
 
     async joinRanking(name) {
+      const joinNumber = ++latestJoinNumber;
       // The previous player goes first, so that at most one delete is ever pending.
       await sendPendingDelete();
       const createdPlayer = await service.createPlayer(name);
-      if (player.set(createdPlayer)) {
+      if (joinNumber === latestJoinNumber && player.set(createdPlayer)) {
         expiredName.reset();
         requestStatus.setState(requestStatus.getInitialState());
       } else {
         // Without a stored playerId, the user could never delete this player.
         await service.deletePlayer(createdPlayer.playerId);
       }
+    },
+
+    cancelJoin() {
+      latestJoinNumber++;
     },
 
     async renamePlayer(name) {
