@@ -11,7 +11,7 @@ import {
 import path from 'node:path';
 import { z } from 'zod';
 import { spawnExpo } from '../expoCommand';
-import { runCommand } from '../runCommand';
+import { runCommand } from '../sounds/runCommand';
 import { findForbiddenSources } from './forbiddenSources';
 
 const PLATFORMS = ['ios', 'android'] as const;

@@ -2,7 +2,7 @@
 import { writeFile } from 'node:fs/promises';
 import { chromium } from '@playwright/test';
 import { findChromium } from '../preview/chromium';
-import { runCommand } from '../runCommand';
+import { runCommand } from '../sounds/runCommand';
 import { APP_ICONS, createSilhouetteDrawable } from './appIcon';
 import {
   createMediumPreview,

@@ -1,7 +1,7 @@
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 import { findRecordingsDirectory, OUTPUT_DIRECTORY } from './directories';
-import { runCommand } from '../runCommand';
+import { runCommand } from './runCommand';
 import { updateSounds } from './updateSounds';
 
 runCommand(async () => {

@@ -1,7 +1,7 @@
 import { getDownloadDirectory } from './directories';
 import { downloadSources } from './download';
 import { MANIFEST } from './manifest';
-import { runCommand } from '../runCommand';
+import { runCommand } from './runCommand';
 
 const UPSTREAM_BASE_URL = 'https://raw.githubusercontent.com';
 const FILE_TIMEOUT_MS = 120_000;

@@ -2,7 +2,7 @@
 import { readBuiltBanks } from './builtBanks';
 import { OUTPUT_DIRECTORY } from './directories';
 import { measureQuality } from './quality';
-import { runCommand } from '../runCommand';
+import { runCommand } from './runCommand';
 
 runCommand(async () => {
   const figures = measureQuality(

@@ -1,6 +1,6 @@
 /** Native release builds run this, so that synthesised sounds never ship. */
 import { findRecordingsDirectory, OUTPUT_DIRECTORY } from './directories';
-import { runCommand } from '../runCommand';
+import { runCommand } from './runCommand';
 import { updateSounds } from './updateSounds';
 
 runCommand(async () => {

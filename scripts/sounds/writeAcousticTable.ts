@@ -6,7 +6,7 @@ import { findRecordingsDirectory } from './directories';
 import { MANIFEST } from './manifest';
 import { masterBank } from './mastering';
 import { readRecordedBanks } from './recordedBanks';
-import { runCommand } from '../runCommand';
+import { runCommand } from './runCommand';
 import { measureAcousticProfile } from './synthesis/acousticProfile';
 
 const TABLE_PATH = path.join(__dirname, 'synthesis/acousticTable.json');
