@@ -131,6 +131,10 @@ module.exports = {
         'no-restricted-syntax': [
           'error',
           { selector: 'Literal[regex.flags=/v/]', message: MISSING_IN_HERMES },
+          {
+            selector: 'JSXAttribute[name.name="aria-live"]',
+            message: 'iOS has no live regions; call useAnnouncement.',
+          },
         ],
       },
     },

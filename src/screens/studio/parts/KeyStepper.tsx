@@ -4,6 +4,7 @@ import { AppText } from '../../../components/controls/AppText';
 import { IconButton } from '../../../components/controls/IconButton';
 import { Keycap } from '../../../components/keyboard/Keycap';
 import type { DesignContent } from '../../../domain/designEdits';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { legendPanelStrings } from '../../../localization/studio';
 import { MIN_TOUCH_SIZE, spacing } from '../../../styles/tokens';
 import { getKeycapProps } from '../panels/panelProps';
@@ -20,6 +21,11 @@ export function KeyStepper({
   keyIndex,
   onStep,
 }: KeyStepperProps): ReactElement {
+  const position = legendPanelStrings.formatKeyPosition(
+    keyIndex + 1,
+    design.size,
+  );
+  useAnnouncement(position);
   return (
     <View style={styles.row}>
       <Keycap
@@ -27,8 +33,8 @@ export function KeyStepper({
         size={MIN_TOUCH_SIZE}
         legend={design.legends[keyIndex]}
       />
-      <AppText variant="label" aria-live="polite" style={styles.position}>
-        {legendPanelStrings.formatKeyPosition(keyIndex + 1, design.size)}
+      <AppText variant="label" style={styles.position}>
+        {position}
       </AppText>
       <IconButton
         icon="chevron-left"
