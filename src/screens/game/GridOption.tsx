@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/controls/AppText';
 import { MeasuredBox } from '../../components/controls/MeasuredBox';
-import { RadioTile } from '../../components/controls/RadioTile';
+import { ChoiceTile } from '../../components/controls/ChoiceTile';
 import { KeyboardThumbnail } from '../../components/keyboard/KeyboardThumbnail';
 import type { GameGrid } from '../../domain/records';
 import { gameStrings } from '../../localization/game';
@@ -25,11 +26,12 @@ export function GridOption({
   const bestScore = useBestScore(grid);
   const design = createGameDesign(grid, EXAMPLE_LIT_KEYS[grid]);
   return (
-    <RadioTile
+    <ChoiceTile
       isSelected={isSelected}
       label={gameStrings.formatGridOption(grid, bestScore)}
       onPress={onPress}
       testID={`game-grid-option-${grid}`}
+      style={styles.option}
     >
       <MeasuredBox
         renderContent={size =>
@@ -44,6 +46,10 @@ export function GridOption({
       <AppText variant="caption" color="secondaryText" isCentered>
         {gameStrings.formatBest(bestScore)}
       </AppText>
-    </RadioTile>
+    </ChoiceTile>
   );
 }
+
+const styles = StyleSheet.create({
+  option: { flex: 1 },
+});

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../../components/controls/AppText';
 import { Icon } from '../../components/controls/Icon';
-import { RadioTile } from '../../components/controls/RadioTile';
+import { ChoiceTile } from '../../components/controls/ChoiceTile';
 import { FittedKeycap } from '../../components/keyboard/FittedKeycap';
 import { getSoundBank } from '../../data/soundBanks';
 import type { BankId } from '../../domain/soundBank';
@@ -43,7 +43,7 @@ export function GuessChoice({
   const { isTablet } = useWindowLayout();
   const { switchName } = getSoundBank(bankId);
   return (
-    <RadioTile
+    <ChoiceTile
       isSelected={isSelected}
       label={
         outcome
@@ -70,12 +70,13 @@ export function GuessChoice({
           />
         </View>
       )}
-    </RadioTile>
+    </ChoiceTile>
   );
 }
 
 const useStyles = createThemedStyles(colors => ({
   choice: {
+    flex: 1,
     gap: spacing.xs,
     paddingHorizontal: spacing.xs,
     paddingBottom: spacing.xs,

@@ -1,10 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/controls/AppText';
+import { ChoiceTile } from '../../../components/controls/ChoiceTile';
 import { Icon } from '../../../components/controls/Icon';
-import { Touchable } from '../../../components/controls/Touchable';
-import { createThemedStyles, useColors } from '../../../styles/theme';
-import { radii, spacing } from '../../../styles/tokens';
+import { useColors } from '../../../styles/theme';
+import { spacing } from '../../../styles/tokens';
 
 interface OptionTileProps {
   label: string;
@@ -19,24 +19,23 @@ interface OptionTileProps {
 
 export function OptionTile({
   label,
-  role = 'radio',
+  role,
   isSelected,
   isDisabled,
   onPress,
   children,
   testID,
 }: OptionTileProps): ReactElement {
-  const styles = useStyles();
   const colors = useColors();
   return (
-    <Touchable
+    <ChoiceTile
       role={role}
-      aria-checked={isSelected}
+      isSelected={isSelected}
       label={label}
       disabled={isDisabled}
       onPress={onPress}
       testID={testID}
-      style={[styles.tile, isSelected && styles.selected]}
+      style={styles.tile}
     >
       {children}
       <AppText variant="smallLabel" isCentered>
@@ -51,26 +50,17 @@ export function OptionTile({
           />
         </View>
       )}
-    </Touchable>
+    </ChoiceTile>
   );
 }
 
-const useStyles = createThemedStyles(colors => ({
+const styles = StyleSheet.create({
   tile: {
-    flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xs,
     paddingHorizontal: 2,
     paddingVertical: 6,
-    borderRadius: radii.md,
-    borderWidth: 2,
-    borderColor: colors.fill,
-    backgroundColor: colors.fill,
-  },
-  selected: {
-    borderColor: colors.primary,
-    backgroundColor: colors.primaryFill,
   },
   checkbox: { position: 'absolute', top: spacing.xs, right: spacing.xs },
-}));
+});

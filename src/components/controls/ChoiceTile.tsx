@@ -3,21 +3,23 @@ import { createThemedStyles } from '../../styles/theme';
 import { radii, spacing } from '../../styles/tokens';
 import { Touchable, type TouchableProps } from './Touchable';
 
-interface RadioTileProps extends TouchableProps {
+interface ChoiceTileProps extends TouchableProps {
+  role?: 'radio' | 'checkbox';
   isSelected: boolean;
 }
 
-/** One illustrated option of a single choice, on a card. Tiles share a row equally. */
-export function RadioTile({
+/** One illustrated option on a card. */
+export function ChoiceTile({
+  role = 'radio',
   isSelected,
   style,
   ...touchableProps
-}: RadioTileProps): ReactElement {
+}: ChoiceTileProps): ReactElement {
   const styles = useStyles();
   return (
     <Touchable
       {...touchableProps}
-      role="radio"
+      role={role}
       aria-checked={isSelected}
       style={[styles.tile, isSelected && styles.selected, style]}
     />
@@ -26,7 +28,7 @@ export function RadioTile({
 
 const useStyles = createThemedStyles(colors => ({
   tile: {
-    flex: 1,
+    flexGrow: 1,
     padding: spacing.sm,
     borderRadius: radii.md,
     borderWidth: 2,
