@@ -37,3 +37,18 @@ test('each house ad fills the same slot and opens its screen', async ({
     await app.page.goBack();
   }
 });
+
+for (const path of ['/', '/gallery', '/records']) {
+  test(`${path} shows its banner in the header of a phone in landscape`, async ({
+    app,
+    page,
+  }) => {
+    await page.setViewportSize({ width: 844, height: 390 });
+    await app.launch(path);
+
+    const headingBox = await page.getByRole('heading').first().boundingBox();
+    const { y } = await app.getCenter('ad-banner');
+
+    expect(y).toBe(headingBox.y + headingBox.height / 2);
+  });
+}

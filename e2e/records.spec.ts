@@ -16,3 +16,13 @@ test('touching a bar reads out its day', async ({ app, page }) => {
     '1,284 taps',
   );
 });
+
+test('a rotation keeps the chart range', async ({ app, page }) => {
+  await app.launch('/records');
+  await app.tapElement('records-range-30');
+
+  await page.setViewportSize({ width: 844, height: 390 });
+
+  await expect(app.getElement('records-chart')).toBeInViewport({ ratio: 1 });
+  await expect(app.getElement(/^records-bar-/)).toHaveCount(30);
+});

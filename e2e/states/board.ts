@@ -59,6 +59,13 @@ export const states: ScreenStates = {
       },
     });
   },
+  'unlock-toast': async app => {
+    await app.launch('/board/night_drive', {
+      seed: { dailyTaps: [{ date: TODAY, taps: 999 }] },
+    });
+    await app.tapKey('board-key-0');
+    await app.getElement('toast').waitFor();
+  },
   locked: async app => {
     await app.launch(
       `/board/${findDesign(design => design.unlockTaps > 0).id}`,

@@ -20,5 +20,11 @@ export const states: ScreenStates = {
     await app.launch('/settings');
     await pickImportFile(app, SAMPLE_EXPORT.slice(0, 500));
   },
+  'import-nothing-new': async app => {
+    await app.launch('/settings');
+    await pickImportFile(app, SAMPLE_EXPORT);
+    await app.tapElement('import-confirm-button');
+    await pickImportFile(app, SAMPLE_EXPORT);
+  },
   credits: app => app.launch('/credits'),
 };

@@ -8,9 +8,9 @@ export function isUnlocked(design: Design, lifetimeTaps: number): boolean {
   return getRemainingTaps(design, lifetimeTaps) === 0;
 }
 
-export function countDesignsAtThreshold(
+export function listDesignsAtThreshold(
   catalog: readonly Design[],
   threshold: UnlockThreshold,
-): number {
-  return catalog.filter(design => design.unlockTaps === threshold).length;
+): Design[] {
+  return catalog.filter(design => design.unlockTaps === threshold);
 }

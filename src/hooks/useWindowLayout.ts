@@ -1,6 +1,7 @@
 import { useWindowDimensions } from 'react-native';
 
 const TABLET_SHORT_SIDE = 600;
+const LARGE_FONT_SCALE = 1.5;
 
 export interface WindowLayout {
   width: number;
@@ -9,10 +10,16 @@ export interface WindowLayout {
   isTablet: boolean;
   /** A tablet, or any window in landscape: content can sit side by side. */
   isWide: boolean;
+  /** A phone in landscape. */
+  isShort: boolean;
+  /** The system text size, where 1 is the default. */
+  fontScale: number;
+  /** Text needs the full width, so rows of text stack. */
+  isLargeText: boolean;
 }
 
 export function useWindowLayout(): WindowLayout {
-  const { width, height } = useWindowDimensions();
+  const { width, height, fontScale } = useWindowDimensions();
   const isLandscape = width > height;
   const isTablet = Math.min(width, height) >= TABLET_SHORT_SIDE;
   return {
@@ -21,5 +28,8 @@ export function useWindowLayout(): WindowLayout {
     isLandscape,
     isTablet,
     isWide: isLandscape || isTablet,
+    isShort: isLandscape && !isTablet,
+    fontScale,
+    isLargeText: fontScale >= LARGE_FONT_SCALE,
   };
 }

@@ -76,6 +76,7 @@ export const rankingStrings = {
     point: 'Nobody has a score on this board yet. One round takes the lead.',
   },
   emptyAction: { tap: 'Pick a keyboard', point: 'Play the game' },
+  notLoaded: 'Not loaded',
   errorTitle: 'Couldn’t load the ranking',
   errorMessage: 'Check your connection and try again.',
   offline: 'Offline. Your taps and scores will be sent when you reconnect.',

@@ -10,6 +10,7 @@ export const recordsStrings = {
   chartRange: 'Chart range',
   chartEmpty: 'No taps in these days. Open a keyboard and they show up here.',
   weeklyGoal: 'Weekly goal',
+  dailyAverage: 'Daily average',
   listened: 'Listened',
   streak: 'Streak',
   noScore: 'Not yet',
@@ -19,17 +20,17 @@ export const recordsStrings = {
   formatDays: (dayCount: number): string => formatQuantity(dayCount, 'day'),
   formatMinutes: (minutes: number): string => `${formatCount(minutes)} min`,
   formatBest: (grid: GameGrid): string => `Best ${grid}×${grid}`,
-  formatAverage: (taps: number): string =>
-    `${formatCount(taps)} a day on average`,
   formatLongDate: (date: DateKey): string =>
     format(parseDateKey(date), 'EEEE d MMMM'),
   formatShortDate: (date: DateKey): string =>
     format(parseDateKey(date), 'd MMM'),
   formatWeekday: (date: DateKey): string => format(parseDateKey(date), 'EEE'),
+  formatWeekdayInitial: (date: DateKey): string =>
+    format(parseDateKey(date), 'EEEEE'),
   formatGoalStatus: (weekTaps: number, goal: number): string =>
     weekTaps >= goal
-      ? `You reached your ${formatCount(goal)} · a new goal on Monday`
-      : `${formatQuantity(goal - weekTaps, 'tap')} to go of ${formatCount(goal)} · a new goal on Monday`,
+      ? `You reached ${formatQuantity(goal, 'tap')}. A new goal starts on Monday.`
+      : `${formatQuantity(goal - weekTaps, 'more tap')} to reach ${formatCount(goal)}. A new goal starts on Monday.`,
   formatNextUnlock: (remainingTaps: number, designCount: number): string =>
     `${formatCount(remainingTaps)} more to unlock ${formatQuantity(designCount, 'design')}`,
 };

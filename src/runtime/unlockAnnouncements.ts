@@ -1,6 +1,6 @@
 import { CATALOG } from '../data/catalog';
 import { UNLOCK_THRESHOLDS } from '../domain/design';
-import { countDesignsAtThreshold } from '../domain/unlocking';
+import { listDesignsAtThreshold } from '../domain/unlocking';
 import { commonStrings } from '../localization/common';
 import type { Unsubscribe } from '../services/emitter';
 import type { Runtime } from './createRuntime';
@@ -12,7 +12,7 @@ export function startUnlockAnnouncements({
   return tapCounter.liveStore.subscribe(({ lifetimeTaps }, previous) => {
     const threshold = UNLOCK_THRESHOLDS.find(taps => taps === lifetimeTaps);
     if (threshold && previous.lifetimeTaps < threshold) {
-      const designCount = countDesignsAtThreshold(CATALOG, threshold);
+      const designCount = listDesignsAtThreshold(CATALOG, threshold).length;
       toasts.showToast(
         commonStrings.formatUnlock(threshold, designCount),
         'unlock',

@@ -12,14 +12,15 @@ import { Touchable } from '../controls/Touchable';
 import { KeyboardThumbnail } from '../keyboard/KeyboardThumbnail';
 import { SceneBackground } from '../scenes/SceneBackground';
 
-export const AD_HEIGHT = 56;
 const KEYBOARD_SIZE = 76;
-/** The largest text scale at which both lines fit `AD_HEIGHT`. */
+/** The banner does not scroll, so its text grows less than the content's. */
 const MAX_FONT_SCALE = 1.4;
 const LINE_PROPS = { numberOfLines: 1, maxFontSizeMultiplier: MAX_FONT_SCALE };
 
 interface AdCreativeProps {
   ad: BannerAd;
+  /** In dp, at the default text size. */
+  height: number;
 }
 
 /** The scene fades to its base colour behind the text, which keeps the text's contrast. */
@@ -34,11 +35,11 @@ function AdBackground({ sceneId }: { sceneId: string | null }): ReactElement {
   );
 }
 
-function AdContent({ ad }: AdCreativeProps): ReactElement {
+function AdContent({ ad, height }: AdCreativeProps): ReactElement {
   const styles = useStyles();
   const { title, message, artwork } = ad;
   return (
-    <View style={styles.content}>
+    <View style={[styles.content, { minHeight: height }]}>
       {artwork && <AdBackground sceneId={artwork.sceneId} />}
       <View style={styles.text}>
         <View style={styles.titleRow}>
@@ -54,7 +55,7 @@ function AdContent({ ad }: AdCreativeProps): ReactElement {
         </AppText>
       </View>
       {artwork && (
-        <View style={styles.keyboard}>
+        <View style={[styles.keyboard, { height }]}>
           <KeyboardThumbnail
             design={artwork}
             width={KEYBOARD_SIZE}
@@ -66,7 +67,7 @@ function AdContent({ ad }: AdCreativeProps): ReactElement {
   );
 }
 
-export function AdCreative({ ad }: AdCreativeProps): ReactElement {
+export function AdCreative({ ad, height }: AdCreativeProps): ReactElement {
   const navigation = useNavigation();
   const appScheme = useContext(ColorSchemeContext);
   const { title, message, artwork, destination } = ad;
@@ -74,7 +75,7 @@ export function AdCreative({ ad }: AdCreativeProps): ReactElement {
     <ColorSchemeContext
       value={artwork ? getScene(artwork.sceneId).tone : appScheme}
     >
-      <AdContent ad={ad} />
+      <AdContent ad={ad} height={height} />
     </ColorSchemeContext>
   );
   if (destination === null) {
@@ -101,7 +102,6 @@ const useStyles = createThemedStyles(colors => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
-    minHeight: AD_HEIGHT,
     paddingHorizontal: spacing.md,
     borderRadius: radii.md,
     backgroundColor: colors.card,
@@ -120,7 +120,6 @@ const useStyles = createThemedStyles(colors => ({
     overflow: 'hidden',
   },
   keyboard: {
-    height: AD_HEIGHT,
     paddingTop: spacing.xs,
     transform: [{ rotate: '-8deg' }],
   },

@@ -1,10 +1,5 @@
-import { Component, type ReactElement, type ReactNode } from 'react';
-import { useColorScheme, View } from 'react-native';
-import { commonStrings } from '../../localization/common';
-import { COLORS } from '../../styles/colors';
-import { ColorSchemeContext } from '../../styles/theme';
-import { Button } from '../controls/Button';
-import { EmptyState } from '../controls/EmptyState';
+import { Component, type ReactNode } from 'react';
+import { CrashScreen } from './CrashScreen';
 
 interface ErrorBoundaryProps {
   children: ReactNode;
@@ -12,31 +7,6 @@ interface ErrorBoundaryProps {
 
 interface ErrorBoundaryState {
   hasError: boolean;
-}
-
-/** Follows the OS scheme, because the stores may be what failed. */
-function CrashScreen({ onRetry }: { onRetry: () => void }): ReactElement {
-  const scheme = useColorScheme() === 'dark' ? 'dark' : 'light';
-  const style = { flex: 1, backgroundColor: COLORS[scheme].background };
-  return (
-    <ColorSchemeContext value={scheme}>
-      <View style={style}>
-        <EmptyState
-          icon="keyboard-off-outline"
-          accent="red"
-          title={commonStrings.crashTitle}
-          message={commonStrings.crashMessage}
-          testID="crash-screen"
-        >
-          <Button
-            label={commonStrings.retry}
-            onPress={onRetry}
-            testID="crash-retry-button"
-          />
-        </EmptyState>
-      </View>
-    </ColorSchemeContext>
-  );
 }
 
 export class ErrorBoundary extends Component<

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { commonStrings } from '../../localization/common';
 import { Button } from './Button';
 import { Dialog } from './Dialog';
+import { DialogActions } from './DialogActions';
 
 interface ConfirmDialogProps {
   title: string;
@@ -26,21 +27,24 @@ export function ConfirmDialog({
     <Dialog
       title={title}
       message={message}
+      iconTile={{ icon: 'alert-outline', accent: 'red' }}
       onDismiss={onCancel}
       testID={testID}
     >
-      <Button
-        variant="danger"
-        label={confirmLabel}
-        onPress={onConfirm}
-        testID={`${testID}-confirm`}
-      />
-      <Button
-        variant="secondary"
-        label={commonStrings.cancel}
-        onPress={onCancel}
-        testID={`${testID}-cancel`}
-      />
+      <DialogActions>
+        <Button
+          variant="danger"
+          label={confirmLabel}
+          onPress={onConfirm}
+          testID={`${testID}-confirm`}
+        />
+        <Button
+          variant="secondary"
+          label={commonStrings.cancel}
+          onPress={onCancel}
+          testID={`${testID}-cancel`}
+        />
+      </DialogActions>
     </Dialog>
   );
 }

@@ -3,14 +3,18 @@ import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useReducedMotion } from '../../hooks/useReducedMotion';
 import { useScreenPadding } from '../../hooks/useScreenPadding';
+import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { createThemedStyles } from '../../styles/theme';
 import { shadows, spacing } from '../../styles/tokens';
 import { AppText } from './AppText';
 import { Card } from './Card';
+import { IconTile, type IconTileProps } from './IconTile';
 
 interface DialogProps {
   title: string;
   message?: string;
+  /** Shown before the title. */
+  iconTile?: IconTileProps;
   /** Called for the Android back button and the iOS escape gesture. */
   onDismiss: () => void;
   /** Fields and rows, then the buttons, stacked from top to bottom. */
@@ -22,11 +26,13 @@ interface DialogProps {
 export function Dialog({
   title,
   message,
+  iconTile,
   onDismiss,
   children,
   testID,
 }: DialogProps): ReactElement {
   const styles = useStyles();
+  const { isShort, isLargeText } = useWindowLayout();
   const padding = useScreenPadding();
   const paddingTop = useSafeAreaInsets().top + spacing.lg;
   return (
@@ -47,12 +53,15 @@ export function Dialog({
           <Card
             testID={testID}
             onAccessibilityEscape={onDismiss}
-            style={styles.card}
+            style={[styles.card, isShort && styles.wideCard]}
           >
             <View style={styles.text}>
-              <AppText variant="title" role="heading">
-                {title}
-              </AppText>
+              <View style={styles.titleRow}>
+                {iconTile && !isLargeText && <IconTile {...iconTile} />}
+                <AppText variant="title" role="heading" style={styles.title}>
+                  {title}
+                </AppText>
+              </View>
               {message ? (
                 <AppText color="secondaryText">{message}</AppText>
               ) : null}
@@ -72,7 +81,12 @@ const useStyles = createThemedStyles(colors => ({
     width: '100%',
     maxWidth: 400,
     padding: spacing.xl,
+    borderWidth: 1,
+    borderColor: colors.border,
     boxShadow: shadows.raised,
   },
+  wideCard: { maxWidth: 520 },
+  titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  title: { flex: 1 },
   text: { gap: spacing.sm, marginBottom: spacing.xs },
 }));

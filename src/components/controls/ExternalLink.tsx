@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
-import { Linking, StyleSheet } from 'react-native';
-import { useRuntime } from '../../hooks/useRuntime';
-import { commonStrings } from '../../localization/common';
+import { StyleSheet } from 'react-native';
+import { useOpenUrl } from '../../hooks/useOpenUrl';
 import { useColors } from '../../styles/theme';
 import { spacing } from '../../styles/tokens';
 import { AppText } from './AppText';
@@ -21,16 +20,14 @@ export function ExternalLink({
   url,
 }: ExternalLinkProps): ReactElement {
   const colors = useColors();
-  const { toasts } = useRuntime();
-
-  function openUrl(): void {
-    Linking.openURL(url).catch(() =>
-      toasts.showToast(commonStrings.linkFailed, 'error'),
-    );
-  }
-
+  const openUrl = useOpenUrl();
   return (
-    <Touchable role="link" label={label} onPress={openUrl} style={styles.link}>
+    <Touchable
+      role="link"
+      label={label}
+      onPress={() => openUrl(url)}
+      style={styles.link}
+    >
       <AppText variant="smallLabel" color="primary">
         {text}
       </AppText>

@@ -6,7 +6,7 @@ import type { IconName } from '../../styles/sections';
 import { useColors } from '../../styles/theme';
 import { Icon } from './Icon';
 
-interface IconTileProps {
+export interface IconTileProps {
   icon: IconName;
   accent: Accent;
   size?: number;

@@ -1,9 +1,15 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { spacing } from '../../styles/tokens';
 import { AppText } from './AppText';
 import { BackButton } from './BackButton';
 import { HeaderBar } from './HeaderBar';
+
+/** Below this window width, a title beside three buttons needs the smaller type. */
+const MIN_LARGE_TITLE_WIDTH = 360;
+/** The header does not scroll, so its text grows less than the content's. */
+export const MAX_HEADER_FONT_SCALE = 1.4;
 
 interface ScreenHeaderProps {
   title: string;
@@ -19,13 +25,15 @@ export function ScreenHeader({
   isOverScene,
   children,
 }: ScreenHeaderProps): ReactElement {
+  const { width } = useWindowLayout();
   return (
     <HeaderBar>
       <BackButton isOverScene={isOverScene} />
       <AppText
-        variant="title"
+        variant={width < MIN_LARGE_TITLE_WIDTH ? 'heading' : 'title'}
         role="heading"
         numberOfLines={1}
+        maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
         style={styles.title}
       >
         {title}

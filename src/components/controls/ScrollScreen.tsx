@@ -15,6 +15,8 @@ interface ScrollScreenProps {
   headerActions?: ReactNode;
   /** Pinned below the scrolling content. It handles its own safe area. */
   footer?: ReactNode;
+  /** Lifts the width limit of a single column, for content that uses `Columns`. */
+  isFullWidth?: boolean;
   children?: ReactNode;
   testID: string;
 }
@@ -24,6 +26,7 @@ export function ScrollScreen({
   title,
   headerActions,
   footer,
+  isFullWidth,
   children,
   testID,
 }: ScrollScreenProps): ReactElement {
@@ -42,7 +45,9 @@ export function ScrollScreen({
         automaticallyAdjustKeyboardInsets
         contentContainerStyle={[styles.content, padding]}
       >
-        <View style={styles.column}>{children}</View>
+        <View style={[styles.column, !isFullWidth && styles.limitedColumn]}>
+          {children}
+        </View>
       </ScrollView>
       {footer}
     </KeyboardAvoidingView>
@@ -55,7 +60,7 @@ const styles = StyleSheet.create({
   column: {
     flexGrow: 1,
     width: '100%',
-    maxWidth: MAX_CONTENT_WIDTH,
     gap: spacing.md,
   },
+  limitedColumn: { maxWidth: MAX_CONTENT_WIDTH },
 });

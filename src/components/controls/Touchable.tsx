@@ -36,7 +36,8 @@ export function Touchable({
         styles.target,
         style,
         pressed && styles.pressed,
-        disabled && styles.disabled,
+        // A busy control's label reports progress, so it keeps its contrast.
+        disabled && !pressableProps['aria-busy'] && styles.disabled,
       ]}
     />
   );

@@ -6,19 +6,23 @@ import { DesignBackground } from '../scenes/DesignBackground';
 
 /** Share of the artwork's width and height that the keyboard may fill. */
 const KEYBOARD_SCALE = 0.8;
+const ASPECT_RATIO = 1.2;
 
 interface DesignArtworkProps {
   design: Design;
   width: number;
-  height: number;
+}
+
+export function getArtworkHeight(width: number): number {
+  return Math.round(width / ASPECT_RATIO);
 }
 
 /** A static keyboard on its scene. */
 export const DesignArtwork = memo(function DesignArtworkView({
   design,
   width,
-  height,
 }: DesignArtworkProps): ReactElement {
+  const height = getArtworkHeight(width);
   return (
     <View style={[styles.artwork, { width, height }]}>
       <DesignBackground design={design} />

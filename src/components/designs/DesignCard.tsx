@@ -1,17 +1,20 @@
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import type { Design } from '../../domain/design';
+import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { galleryStrings } from '../../localization/gallery';
 import { createThemedStyles } from '../../styles/theme';
 import { radii, shadows, spacing } from '../../styles/tokens';
 import { AppText } from '../controls/AppText';
 import { Icon } from '../controls/Icon';
+import { ProgressBar } from '../controls/ProgressBar';
 import { Touchable } from '../controls/Touchable';
-import { DesignArtwork } from './DesignArtwork';
+import { DesignArtwork, getArtworkHeight } from './DesignArtwork';
 import { FavoriteStar } from './FavoriteStar';
 import { useDesignCard } from './useDesignCard';
 
-const ARTWORK_ASPECT_RATIO = 1.2;
+/** On a narrower card the star moves onto the artwork, so that the text has the full width. */
+const MIN_INLINE_STAR_WIDTH = 156;
 
 interface DesignCardProps {
   design: Design;
@@ -26,27 +29,25 @@ export const DesignCard = memo(function DesignCardView({
 }: DesignCardProps): ReactElement {
   const styles = useStyles();
   const { remainingTaps, caption, touchableProps } = useDesignCard(design);
-  const artworkHeight = Math.round(width / ARTWORK_ASPECT_RATIO);
+  const artworkHeight = getArtworkHeight(width);
+  const isStarInline =
+    width >= MIN_INLINE_STAR_WIDTH * useWindowLayout().fontScale;
   const isLocked = remainingTaps > 0;
 
   return (
     <View style={[styles.card, { width }]}>
       <Touchable {...touchableProps} testID={testID} style={styles.content}>
         <View>
-          <DesignArtwork design={design} width={width} height={artworkHeight} />
+          <DesignArtwork design={design} width={width} />
           {isLocked && (
             <>
               <View style={[styles.badge, styles.lockBadge]}>
                 <Icon name="lock" size={16} />
               </View>
-              <View style={styles.progressTrack}>
-                <View
-                  style={[
-                    styles.progress,
-                    { width: width * (1 - remainingTaps / design.unlockTaps) },
-                  ]}
-                />
-              </View>
+              <ProgressBar
+                progress={1 - remainingTaps / design.unlockTaps}
+                style={styles.progress}
+              />{' '}
             </>
           )}
           {!design.isCatalog && (
@@ -57,7 +58,7 @@ export const DesignCard = memo(function DesignCardView({
             </View>
           )}
         </View>
-        <View style={styles.text}>
+        <View style={[styles.text, isStarInline && styles.textBesideStar]}>
           <AppText variant="label" numberOfLines={2}>
             {design.name}
           </AppText>
@@ -68,7 +69,11 @@ export const DesignCard = memo(function DesignCardView({
       </Touchable>
       <FavoriteStar
         design={design}
-        style={[styles.star, { top: artworkHeight + spacing.sm }]}
+        isOverArtwork={!isStarInline}
+        style={[
+          styles.star,
+          isStarInline && { top: artworkHeight + spacing.sm },
+        ]}
       />
     </View>
   );
@@ -81,12 +86,9 @@ const useStyles = createThemedStyles(colors => ({
     boxShadow: shadows.card,
   },
   content: { flexGrow: 1, borderRadius: radii.lg, overflow: 'hidden' },
-  text: {
-    paddingVertical: spacing.md,
-    paddingLeft: spacing.md,
-    paddingRight: 36,
-  },
-  star: { position: 'absolute', right: 0 },
+  text: { padding: spacing.md, paddingRight: spacing.sm },
+  textBesideStar: { paddingRight: 36 },
+  star: { position: 'absolute', top: 0, right: 0 },
   badge: {
     position: 'absolute',
     top: spacing.sm,
@@ -97,12 +99,5 @@ const useStyles = createThemedStyles(colors => ({
     backgroundColor: colors.card,
   },
   lockBadge: { paddingHorizontal: 6, paddingVertical: 6 },
-  progressTrack: {
-    position: 'absolute',
-    left: 0,
-    right: 0,
-    bottom: 0,
-    backgroundColor: colors.border,
-  },
-  progress: { height: 4, backgroundColor: colors.primary },
+  progress: { position: 'absolute', left: 0, right: 0, bottom: 0, height: 4 },
 }));

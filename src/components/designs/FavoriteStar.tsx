@@ -1,44 +1,45 @@
 import type { ReactElement } from 'react';
-import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+import { type StyleProp, View, type ViewStyle } from 'react-native';
 import type { Design } from '../../domain/design';
-import { useIsFavorite } from '../../hooks/useDesign';
-import { useRuntime } from '../../hooks/useRuntime';
-import { designStrings } from '../../localization/design';
-import { useColors } from '../../styles/theme';
+import { createThemedStyles, useColors } from '../../styles/theme';
+import { radii } from '../../styles/tokens';
 import { Icon } from '../controls/Icon';
 import { Touchable } from '../controls/Touchable';
+import { useFavoriteToggle } from './useFavoriteToggle';
 
 interface FavoriteStarProps {
   design: Design;
-  style?: StyleProp<ViewStyle>;
+  /** Draws a smaller star on a badge. */
+  isOverArtwork: boolean;
+  style: StyleProp<ViewStyle>;
 }
 
 export function FavoriteStar({
   design,
+  isOverArtwork,
   style,
 }: FavoriteStarProps): ReactElement {
+  const styles = useStyles();
   const colors = useColors();
-  const { library } = useRuntime();
-  const isFavorite = useIsFavorite(design.id);
-  const formatLabel = isFavorite
-    ? designStrings.formatRemoveFavorite
-    : designStrings.formatAddFavorite;
+  const {
+    icon,
+    iconColor = colors.secondaryText,
+    ...touchableProps
+  } = useFavoriteToggle(design);
   return (
     <Touchable
-      label={formatLabel(design.name)}
-      onPress={() => library.toggleFavorite(design.id)}
+      {...touchableProps}
       testID={`design-star-${design.id}`}
-      style={[styles.star, style]}
+      style={[styles.target, style]}
     >
-      <Icon
-        name={isFavorite ? 'star' : 'star-outline'}
-        size={24}
-        color={isFavorite ? colors.accents.amber : colors.secondaryText}
-      />
+      <View style={isOverArtwork && styles.badge}>
+        <Icon name={icon} size={isOverArtwork ? 20 : 24} color={iconColor} />
+      </View>
     </Touchable>
   );
 }
 
-const styles = StyleSheet.create({
-  star: { alignItems: 'center', justifyContent: 'center' },
-});
+const useStyles = createThemedStyles(colors => ({
+  target: { alignItems: 'center', justifyContent: 'center' },
+  badge: { padding: 4, borderRadius: radii.sm, backgroundColor: colors.card },
+}));

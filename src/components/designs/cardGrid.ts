@@ -1,14 +1,20 @@
 import { spacing } from '../../styles/tokens';
 
 export const CARD_GAP = spacing.md;
-const MIN_CARD_WIDTH = 176;
-const MIN_COLUMN_COUNT = 2;
+/** At the default text size. */
+const PREFERRED_CARD_WIDTH = 176;
+const MIN_CARD_WIDTH = 104;
 
-export function getColumnCount(gridWidth: number): number {
-  return Math.max(
-    MIN_COLUMN_COUNT,
-    Math.floor((gridWidth + CARD_GAP) / (MIN_CARD_WIDTH + CARD_GAP)),
-  );
+/** Cards keep their preferred width, but shrink to the minimum before the grid drops to one column. */
+export function getColumnCount(gridWidth: number, fontScale: number): number {
+  function countCards(cardWidth: number): number {
+    return Math.floor(
+      (gridWidth + CARD_GAP) / (cardWidth * fontScale + CARD_GAP),
+    );
+  }
+  return countCards(MIN_CARD_WIDTH) < 2
+    ? 1
+    : Math.max(2, countCards(PREFERRED_CARD_WIDTH));
 }
 
 export function getCardWidth(gridWidth: number, columnCount: number): number {

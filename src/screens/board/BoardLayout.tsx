@@ -32,9 +32,9 @@ export function BoardLayout({
   const { width, height, isLandscape, isTablet } = useWindowLayout();
   const insets = useSafeAreaInsets();
   const padding = useScreenPadding();
-  const stageMargin = isTablet ? spacing.xxl : spacing.md;
+  const keyboardMargin = isTablet ? spacing.xxl : spacing.md;
 
-  // The stage is about square, and the two columns share the rest of the width.
+  // The keyboard is about square, and the two columns share the rest of the width.
   const columnWidth = Math.max(
     MIN_SIDE_COLUMN_WIDTH,
     (width - height - padding.paddingLeft - padding.paddingRight) / 2,
@@ -63,7 +63,7 @@ export function BoardLayout({
           <BoardActions design={design} />
         </ScreenHeader>
       )}
-      <View style={[styles.stage, { marginHorizontal: stageMargin }]}>
+      <View style={[styles.keyboardArea, { marginHorizontal: keyboardMargin }]}>
         {children}
       </View>
       {isLandscape ? (
@@ -83,7 +83,7 @@ export function BoardLayout({
 const styles = StyleSheet.create({
   layout: { flex: 1 },
   row: { flexDirection: 'row' },
-  stage: { flex: 1 },
+  keyboardArea: { flex: 1 },
   leadingColumn: { alignItems: 'flex-start', justifyContent: 'space-between' },
   trailingColumn: { alignItems: 'flex-end', justifyContent: 'space-between' },
   footer: { alignItems: 'center', paddingTop: spacing.lg },

@@ -1,36 +1,41 @@
 import { Fragment, type ReactElement } from 'react';
 import { AppText } from '../../components/controls/AppText';
-import { Card } from '../../components/controls/Card';
-import { Divider } from '../../components/controls/Divider';
+import { Columns } from '../../components/controls/Columns';
 import { ScrollScreen } from '../../components/controls/ScrollScreen';
-import { SOUND_BANKS, SOUND_ORIGIN } from '../../data/soundBanks';
+import { SOUND_ORIGIN } from '../../data/soundBanks';
+import { splitIntoChunks } from '../../domain/chunks';
 import { KEYBOARD_TYPES } from '../../domain/soundBank';
 import { creditsStrings } from '../../localization/credits';
 import { settingsStrings } from '../../localization/settings';
-import { keyboardTypeNames } from '../../localization/sound';
-import { CreditRow } from './CreditRow';
+import { KeyboardTypeCard } from './KeyboardTypeCard';
+
+const TYPES_BY_COLUMN = splitIntoChunks(
+  KEYBOARD_TYPES,
+  Math.ceil(KEYBOARD_TYPES.length / 2),
+);
 
 export function CreditsScreen(): ReactElement {
   return (
-    <ScrollScreen title={settingsStrings.credits} testID="credits-screen">
+    <ScrollScreen
+      isFullWidth
+      title={settingsStrings.credits}
+      testID="credits-screen"
+    >
       <AppText color="secondaryText" testID="credits-origin-note">
         {creditsStrings.originNotes[SOUND_ORIGIN]}
       </AppText>
-      {KEYBOARD_TYPES.map(keyboardType => (
-        <Card key={keyboardType}>
-          <AppText variant="heading" role="heading">
-            {keyboardTypeNames[keyboardType]}
-          </AppText>
-          {SOUND_BANKS.filter(bank => bank.keyboardType === keyboardType).map(
-            bank => (
-              <Fragment key={bank.id}>
-                <Divider />
-                <CreditRow bank={bank} />
-              </Fragment>
-            ),
-          )}
-        </Card>
-      ))}
+      <Columns>
+        {TYPES_BY_COLUMN.map((keyboardTypes, columnIndex) => (
+          <Fragment key={columnIndex}>
+            {keyboardTypes.map(keyboardType => (
+              <KeyboardTypeCard
+                key={keyboardType}
+                keyboardType={keyboardType}
+              />
+            ))}
+          </Fragment>
+        ))}
+      </Columns>
     </ScrollScreen>
   );
 }

@@ -13,6 +13,7 @@ import {
   useContentWidth,
   useScreenPadding,
 } from '../../hooks/useScreenPadding';
+import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { galleryStrings } from '../../localization/gallery';
 
 interface DesignGridProps {
@@ -27,7 +28,7 @@ export function DesignGrid({
 }: DesignGridProps): ReactElement {
   const padding = useScreenPadding();
   const gridWidth = useContentWidth();
-  const columnCount = getColumnCount(gridWidth);
+  const columnCount = getColumnCount(gridWidth, useWindowLayout().fontScale);
   const cardWidth = getCardWidth(gridWidth, columnCount);
   const rows = useMemo(
     () => splitIntoChunks(designs, columnCount),

@@ -86,5 +86,6 @@ export function GalleryFilters({
 const styles = StyleSheet.create({
   filters: { gap: spacing.sm, paddingBottom: spacing.md },
   row: { gap: spacing.xl },
-  group: { flexDirection: 'row', gap: spacing.sm },
+  // With this gap, all six sizes fit a 390 dp window.
+  group: { flexDirection: 'row', gap: spacing.xs },
 });

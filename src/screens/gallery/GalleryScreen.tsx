@@ -3,7 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
-import { AdBanner } from '../../components/ads/AdBanner';
+import { FooterAd, HeaderAd } from '../../components/ads/AdBanner';
 import { Button } from '../../components/controls/Button';
 import { EmptyState } from '../../components/controls/EmptyState';
 import { IconButton } from '../../components/controls/IconButton';
@@ -27,6 +27,7 @@ export function GalleryScreen(): ReactElement {
   return (
     <View testID="gallery-screen" style={styles.screen}>
       <ScreenHeader title={sectionTitles.gallery}>
+        <HeaderAd />
         <IconButton
           icon="plus"
           label={galleryStrings.newDesign}
@@ -55,7 +56,7 @@ export function GalleryScreen(): ReactElement {
           </EmptyState>
         }
       />
-      <AdBanner />
+      <FooterAd />
     </View>
   );
 }

@@ -11,21 +11,25 @@ import {
 import { DesignCard } from '../../components/designs/DesignCard';
 import { CATALOG } from '../../data/catalog';
 import { getDailyPicks } from '../../domain/dailyPicks';
-import { useContentWidth } from '../../hooks/useScreenPadding';
 import { useToday } from '../../hooks/useToday';
+import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { homeStrings } from '../../localization/home';
 
 /** Six picks fill every row with two or three columns. */
 const MAX_COLUMN_COUNT = 3;
 
-export function DailyPicks(): ReactElement {
+interface DailyPicksProps {
+  gridWidth: number;
+}
+
+export function DailyPicks({ gridWidth }: DailyPicksProps): ReactElement {
   const navigation = useNavigation();
   const today = useToday();
   const picks = useMemo(() => getDailyPicks(CATALOG, today), [today]);
-  const gridWidth = useContentWidth();
+  const { fontScale } = useWindowLayout();
   const cardWidth = getCardWidth(
     gridWidth,
-    Math.min(MAX_COLUMN_COUNT, getColumnCount(gridWidth)),
+    Math.min(MAX_COLUMN_COUNT, getColumnCount(gridWidth, fontScale)),
   );
 
   return (

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { Card } from '../../components/controls/Card';
 import {
   RowContent,
@@ -14,8 +15,13 @@ export function EmptyDesignRow({
   ...content
 }: EmptyDesignRowProps): ReactElement {
   return (
-    <Card testID={testID}>
+    <Card testID={testID} style={styles.card}>
       <RowContent {...content} />
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  // Two cards share a row where each gets this width.
+  card: { flexGrow: 1, flexBasis: 280 },
+});

@@ -1,18 +1,26 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { HeaderAd } from '../../components/ads/AdBanner';
 import { AppText } from '../../components/controls/AppText';
 import { HeaderBar } from '../../components/controls/HeaderBar';
 import { IconButton } from '../../components/controls/IconButton';
+import { MAX_HEADER_FONT_SCALE } from '../../components/controls/ScreenHeader';
 import { commonStrings, sectionTitles } from '../../localization/common';
 
 export function HomeHeader(): ReactElement {
   const navigation = useNavigation();
   return (
     <HeaderBar>
-      <AppText variant="largeTitle" role="heading" style={styles.title}>
+      <AppText
+        variant="largeTitle"
+        role="heading"
+        maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+        style={styles.title}
+      >
         {commonStrings.appName}
       </AppText>
+      <HeaderAd />
       <IconButton
         icon="cog-outline"
         label={sectionTitles.settings}

@@ -1,93 +1,73 @@
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
-import { useShallow } from 'zustand/react/shallow';
-import { AdBanner } from '../../components/ads/AdBanner';
-import { useRuntime } from '../../hooks/useRuntime';
+import { FooterAd } from '../../components/ads/AdBanner';
+import { Columns, useHasTwoColumns } from '../../components/controls/Columns';
 import { useScreenPadding } from '../../hooks/useScreenPadding';
 import { useWindowLayout } from '../../hooks/useWindowLayout';
-import { homeStrings } from '../../localization/home';
 import { spacing } from '../../styles/tokens';
-import { DailyPicks } from './DailyPicks';
-import { DesignRow } from './DesignRow';
-import { EmptyDesignRow } from './EmptyDesignRow';
+import { DesignSections } from './DesignSections';
 import { HomeHeader } from './HomeHeader';
 import { SectionLinks } from './SectionLinks';
 import { TapSummaryCard } from './TapSummaryCard';
 
-/** From this window width, the summary and the section links share a row. */
-const SIDE_BY_SIDE_WIDTH = 760;
+/** Excludes the screen padding. */
+const SIDEBAR_CONTENT_WIDTH = 324;
 
+/** On a phone in landscape, the summary and the links form a sidebar, so that designs are visible without scrolling. */
 export function HomeScreen(): ReactElement {
-  const { designs, favorites, recents, library } = useRuntime();
-  const padding = useScreenPadding();
-  const isSideBySide = useWindowLayout().width >= SIDE_BY_SIDE_WIDTH;
-  // Both rows show user designs, so they also follow edits and deletions.
-  useStore(designs.store);
-  const favoriteDesigns = useStore(
-    favorites.store,
-    useShallow(() => library.listFavorites()),
-  );
-  const recentDesigns = useStore(
-    recents.store,
-    useShallow(() => library.listRecents()),
-  );
+  const screenPadding = useScreenPadding();
+  const { width, isShort } = useWindowLayout();
+  const hasSidebar = useHasTwoColumns() && isShort;
+  const sidebarWidth = hasSidebar
+    ? screenPadding.paddingLeft + SIDEBAR_CONTENT_WIDTH + spacing.sm
+    : 0;
+  const mainPadding = hasSidebar
+    ? { ...screenPadding, paddingLeft: spacing.sm }
+    : screenPadding;
 
   return (
     <View testID="home-screen" style={styles.screen}>
       <HomeHeader />
-      <ScrollView contentContainerStyle={[styles.content, padding]}>
-        <View style={[styles.overview, isSideBySide && styles.overviewRow]}>
-          <View style={isSideBySide && styles.overviewColumn}>
-            <TapSummaryCard />
+      <View style={styles.panes}>
+        {hasSidebar && (
+          <View style={{ width: sidebarWidth }}>
+            <ScrollView
+              contentContainerStyle={[
+                styles.content,
+                screenPadding,
+                styles.sidebar,
+              ]}
+            >
+              <TapSummaryCard />
+              <SectionLinks />
+            </ScrollView>
           </View>
-          <View style={isSideBySide && styles.overviewColumn}>
-            <SectionLinks />
-          </View>
-        </View>
-        {favoriteDesigns.length > 0 && (
-          <DesignRow
-            title={homeStrings.favorites}
-            designs={favoriteDesigns}
-            testID="home-favorite"
-          />
         )}
-        {recentDesigns.length > 0 && (
-          <DesignRow
-            title={homeStrings.recents}
-            designs={recentDesigns}
-            testID="home-recent"
+        <ScrollView
+          style={styles.main}
+          contentContainerStyle={[styles.content, mainPadding]}
+        >
+          {!hasSidebar && (
+            <Columns>
+              <TapSummaryCard />
+              <SectionLinks />
+            </Columns>
+          )}
+          <DesignSections
+            parentWidth={width - sidebarWidth}
+            parentPadding={mainPadding}
           />
-        )}
-        <DailyPicks />
-        {favoriteDesigns.length === 0 && (
-          <EmptyDesignRow
-            icon="star-outline"
-            accent="amber"
-            title={homeStrings.favorites}
-            description={homeStrings.favoritesEmpty}
-            testID="home-favorites-empty"
-          />
-        )}
-        {recentDesigns.length === 0 && (
-          <EmptyDesignRow
-            icon="history"
-            accent="blue"
-            title={homeStrings.recents}
-            description={homeStrings.recentsEmpty}
-            testID="home-recents-empty"
-          />
-        )}
-      </ScrollView>
-      <AdBanner />
+        </ScrollView>
+      </View>
+      <FooterAd />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
+  panes: { flex: 1, flexDirection: 'row' },
+  sidebar: { flexGrow: 1, paddingRight: spacing.sm },
+  main: { flex: 1 },
   content: { gap: spacing.md, paddingTop: spacing.xs },
-  overview: { gap: spacing.md },
-  overviewRow: { flexDirection: 'row', gap: spacing.lg },
-  overviewColumn: { flex: 1 },
 });

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/controls/AppText';
 import { IconTile } from '../../components/controls/IconTile';
 import { Touchable } from '../../components/controls/Touchable';
+import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { sectionTitles } from '../../localization/common';
 import { SECTION_ICONS } from '../../styles/sections';
 import { spacing } from '../../styles/tokens';
@@ -21,6 +22,7 @@ const LINKS = [
 
 export function SectionLinks(): ReactElement {
   const navigation = useNavigation();
+  const { isLargeText } = useWindowLayout();
   return (
     <View style={styles.grid}>
       {LINKS.map(({ section, route }) => (
@@ -29,7 +31,7 @@ export function SectionLinks(): ReactElement {
           label={sectionTitles[section]}
           onPress={() => navigation.navigate(route)}
           testID={`home-${section}-link`}
-          style={styles.link}
+          style={[styles.link, isLargeText && styles.wideLink]}
         >
           <IconTile {...SECTION_ICONS[section]} size={48} />
           <AppText variant="smallLabel" isCentered>
@@ -44,4 +46,5 @@ export function SectionLinks(): ReactElement {
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.sm },
   link: { width: '25%', alignItems: 'center', gap: spacing.xs },
+  wideLink: { width: '50%' },
 });

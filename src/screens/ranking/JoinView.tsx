@@ -1,20 +1,21 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { AppText } from '../../components/controls/AppText';
 import { Card } from '../../components/controls/Card';
+import { Columns, useHasTwoColumns } from '../../components/controls/Columns';
 import { Notice } from '../../components/controls/Notice';
 import { RowContent } from '../../components/controls/RowContent';
 import { ScrollScreen } from '../../components/controls/ScrollScreen';
 import { generatePlayerName } from '../../domain/playerName';
 import { useServices } from '../../hooks/useRuntime';
+import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { sectionTitles } from '../../localization/common';
 import { rankingStrings } from '../../localization/ranking';
 import type { RankingStore } from '../../stores/ranking/rankingStore';
 import { spacing } from '../../styles/tokens';
-import { MedalKeycap, PODIUM_RANKS } from './MedalKeycap';
+import { JoinBanner } from './JoinBanner';
 import { NameFields } from './NameFields';
-import { PodiumBackdrop } from './PodiumBackdrop';
 import { useNameForm } from './useNameForm';
 
 interface JoinViewProps {
@@ -31,9 +32,15 @@ export function JoinView({ ranking }: JoinViewProps): ReactElement {
     ranking.joinRanking,
   );
   const { disclosure } = rankingStrings;
+  const { isShort } = useWindowLayout();
+  const isBannerInColumn = useHasTwoColumns() && isShort;
 
   return (
-    <ScrollScreen title={sectionTitles.ranking} testID="ranking-screen">
+    <ScrollScreen
+      isFullWidth
+      title={sectionTitles.ranking}
+      testID="ranking-screen"
+    >
       {expiredName !== null && (
         <Notice
           tone="warning"
@@ -49,62 +56,54 @@ export function JoinView({ ranking }: JoinViewProps): ReactElement {
           testID="ranking-pending-notice"
         />
       )}
-      <PodiumBackdrop style={styles.hero}>
-        <View style={styles.medals}>
-          {PODIUM_RANKS.map(rank => (
-            <MedalKeycap key={rank} rank={rank} baseSize={52} />
-          ))}
-        </View>
-        <AppText variant="title" role="heading" isCentered>
-          {rankingStrings.joinTitle}
-        </AppText>
-        <AppText variant="caption" isCentered>
-          {rankingStrings.joinMessage}
-        </AppText>
-      </PodiumBackdrop>
-      <Card style={styles.disclosure} testID="ranking-disclosure-card">
-        <AppText variant="heading" role="heading">
-          {rankingStrings.disclosureTitle}
-        </AppText>
-        <RowContent icon="account-outline" accent="blue" {...disclosure.name} />
-        <RowContent icon="gesture-tap" accent="violet" {...disclosure.taps} />
-        <RowContent
-          icon="gamepad-variant"
-          accent="amber"
-          {...disclosure.scores}
-        />
-        <RowContent
-          icon="key-outline"
-          accent="green"
-          {...disclosure.playerId}
-        />
-        <AppText variant="caption" color="secondaryText">
-          {rankingStrings.disclosureFooter}
-        </AppText>
-      </Card>
-      <Card>
-        <NameFields
-          form={form}
-          submitLabel={
-            expiredName === null
-              ? rankingStrings.join
-              : rankingStrings.joinAgain
-          }
-          testID="ranking-join-button"
-        />
-      </Card>
+      {!isBannerInColumn && <JoinBanner />}
+      <Columns>
+        {' '}
+        <Card style={styles.disclosure} testID="ranking-disclosure-card">
+          <AppText variant="heading" role="heading">
+            {rankingStrings.disclosureTitle}
+          </AppText>
+          <RowContent
+            icon="account-outline"
+            accent="blue"
+            {...disclosure.name}
+          />
+          <RowContent icon="gesture-tap" accent="violet" {...disclosure.taps} />
+          <RowContent
+            icon="gamepad-variant"
+            accent="amber"
+            {...disclosure.scores}
+          />
+          <RowContent
+            icon="key-outline"
+            accent="green"
+            {...disclosure.playerId}
+          />
+          <AppText variant="caption" color="secondaryText">
+            {rankingStrings.disclosureFooter}
+          </AppText>
+        </Card>
+        <>
+          {isBannerInColumn && <JoinBanner />}
+          <Card style={!isBannerInColumn && styles.form}>
+            {' '}
+            <NameFields
+              form={form}
+              submitLabel={
+                expiredName === null
+                  ? rankingStrings.join
+                  : rankingStrings.joinAgain
+              }
+              testID="ranking-join-button"
+            />
+          </Card>
+        </>
+      </Columns>
     </ScrollScreen>
   );
 }
 
 const styles = StyleSheet.create({
-  hero: { padding: spacing.lg },
-  medals: {
-    flexDirection: 'row',
-    alignItems: 'flex-end',
-    justifyContent: 'center',
-    gap: spacing.xs,
-    marginBottom: spacing.sm,
-  },
-  disclosure: { gap: spacing.sm },
+  disclosure: { flexGrow: 1, gap: spacing.sm },
+  form: { flexGrow: 1, justifyContent: 'center' },
 });

@@ -1,14 +1,12 @@
 import type { ReactElement } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 import { Icon } from '../../components/controls/Icon';
 import { Touchable } from '../../components/controls/Touchable';
 import { useToday } from '../../hooks/useToday';
 import { commonStrings } from '../../localization/common';
 import { rankingStrings } from '../../localization/ranking';
 import { useColors } from '../../styles/theme';
-import { spacing } from '../../styles/tokens';
 import { type DisplayRow, formatPeriod } from './displayRows';
-import { OfflineBanner } from './OfflineBanner';
 import { Podium } from './Podium';
 import type { LeaderboardState } from './useLeaderboard';
 
@@ -17,28 +15,22 @@ interface LeaderboardSummaryProps {
   rows: readonly DisplayRow[];
 }
 
-/** The offline banner and the podium. */
+/** The podium, with its period and the refresh button. */
 export function LeaderboardSummary({
   state,
   rows,
 }: LeaderboardSummaryProps): ReactElement {
-  const { leaderboard, isLoading, isOffline } = state;
+  const { leaderboard, isLoading } = state;
   const today = useToday();
+  const pendingCaption = isLoading
+    ? commonStrings.loading
+    : rankingStrings.notLoaded;
   return (
-    <View style={styles.summary}>
-      {isOffline && <OfflineBanner fetchedAt={leaderboard?.fetchedAt} />}
-      {(leaderboard || isLoading) && (
-        <Podium
-          rows={rows}
-          caption={
-            leaderboard
-              ? formatPeriod(leaderboard, today)
-              : commonStrings.loading
-          }
-          action={<RefreshButton {...state} />}
-        />
-      )}
-    </View>
+    <Podium
+      rows={rows}
+      caption={leaderboard ? formatPeriod(leaderboard, today) : pendingCaption}
+      action={<RefreshButton {...state} />}
+    />
   );
 }
 
@@ -66,6 +58,5 @@ function RefreshButton({
 }
 
 const styles = StyleSheet.create({
-  summary: { gap: spacing.sm },
   button: { alignItems: 'center', justifyContent: 'center' },
 });

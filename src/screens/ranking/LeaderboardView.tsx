@@ -25,6 +25,7 @@ import { LeaderboardSummary } from './LeaderboardSummary';
 import { LeaveDialog } from './LeaveDialog';
 import { ListPlaceholder } from './ListPlaceholder';
 import { PODIUM_RANKS } from './MedalKeycap';
+import { OfflineBanner } from './OfflineBanner';
 import { OwnRankCard } from './OwnRankCard';
 import { RankRow } from './RankRow';
 import { RenameDialog } from './RenameDialog';
@@ -63,6 +64,15 @@ export function LeaderboardView({
     />
   );
   const summary = <LeaderboardSummary state={state} rows={rows} />;
+  const hasFailed = !state.leaderboard && !state.isLoading;
+  const listHeader = (
+    <View style={styles.listHeader}>
+      {state.isOffline && (
+        <OfflineBanner fetchedAt={state.leaderboard?.fetchedAt} />
+      )}
+      {!isLandscape && !hasFailed && summary}
+    </View>
+  );
 
   return (
     <View testID="ranking-screen" style={styles.screen}>
@@ -90,7 +100,9 @@ export function LeaderboardView({
             data={rows.slice(PODIUM_RANKS.length)}
             keyExtractor={row => String(row.rank)}
             renderItem={({ item }) => <RankRow row={item} />}
-            ListHeaderComponent={isLandscape ? undefined : summary}
+            ListHeaderComponent={
+              state.isOffline || !isLandscape ? listHeader : undefined
+            }
             ListEmptyComponent={<ListPlaceholder {...state} />}
             refreshControl={
               <RefreshControl
@@ -136,5 +148,6 @@ const styles = StyleSheet.create({
     gap: spacing.md,
   },
   pane: { flex: 1, maxWidth: MAX_CONTENT_WIDTH, gap: spacing.sm },
+  listHeader: { gap: spacing.sm },
   scrollContent: { flexGrow: 1, gap: spacing.sm },
 });

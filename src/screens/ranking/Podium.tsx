@@ -39,7 +39,7 @@ function bindTrailingNumber(name: string): string {
 
 export function Podium({ rows, caption, action }: PodiumProps): ReactElement {
   return (
-    <PodiumBackdrop testID="ranking-podium">
+    <PodiumBackdrop testID="ranking-podium" style={styles.podium}>
       <View style={styles.captionRow}>
         <AppText variant="smallLabel" role="heading" style={styles.caption}>
           {caption}
@@ -99,6 +99,7 @@ function PodiumColumn({ rank, row }: PodiumColumnProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  podium: { flexGrow: 1, justifyContent: 'space-between' },
   captionRow: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -10,6 +10,7 @@ import {
 import { useItems } from '../../hooks/useItems';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useToday } from '../../hooks/useToday';
+import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { recordsStrings } from '../../localization/records';
 import { spacing } from '../../styles/tokens';
 
@@ -23,9 +24,10 @@ export function ActivityStats(): ReactElement {
   const sessions = useItems(runtime.sessions);
   const scores = useItems(runtime.gameScores);
   const today = useToday();
+  const rowStyle = useWindowLayout().isLargeText ? styles.stack : styles.row;
   return (
     <>
-      <View style={styles.row}>
+      <View style={rowStyle}>
         <StatTile
           icon="headphones"
           accent="green"
@@ -41,7 +43,7 @@ export function ActivityStats(): ReactElement {
           testID="records-streak-tile"
         />
       </View>
-      <View style={styles.row}>
+      <View style={rowStyle}>
         {GAME_GRIDS.map(grid => (
           <StatTile
             key={grid}
@@ -57,5 +59,6 @@ export function ActivityStats(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.md },
+  stack: { gap: spacing.md },
+  row: { flexGrow: 1, flexDirection: 'row', gap: spacing.md },
 });

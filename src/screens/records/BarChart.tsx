@@ -3,13 +3,12 @@ import { type ReactElement, useState } from 'react';
 import { type GestureResponderEvent, View } from 'react-native';
 import type { DateKey } from '../../domain/calendar';
 import type { DailyTaps } from '../../domain/records';
-import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { recordsStrings } from '../../localization/records';
 import { createThemedStyles } from '../../styles/theme';
 import { radii } from '../../styles/tokens';
 
-const PHONE_CHART_HEIGHT = 140;
-const TABLET_CHART_HEIGHT = 280;
+/** The chart grows into any height that the screen has left. */
+const MIN_CHART_HEIGHT = 140;
 /** Keeps a day without taps visible. */
 const MIN_BAR_HEIGHT = 4;
 
@@ -26,9 +25,6 @@ export function BarChart({
   onSelect,
 }: BarChartProps): ReactElement {
   const styles = useStyles();
-  const height = useWindowLayout().isTablet
-    ? TABLET_CHART_HEIGHT
-    : PHONE_CHART_HEIGHT;
   const [width, setWidth] = useState(1);
   const maxTaps = Math.max(1, ...days.map(day => day.taps));
 
@@ -46,7 +42,7 @@ export function BarChart({
       onResponderGrant={selectTouchedDay}
       onResponderMove={selectTouchedDay}
       testID="records-chart"
-      style={[styles.chart, { height }]}
+      style={styles.chart}
     >
       {days.map(({ date, taps }) => (
         <View
@@ -57,11 +53,12 @@ export function BarChart({
           testID={`records-bar-${date}`}
           style={styles.column}
         >
+          <View style={{ flexGrow: 1 - taps / maxTaps }} />
           <View
             style={[
               styles.bar,
               date === selectedDate && styles.selectedBar,
-              { height: Math.max(MIN_BAR_HEIGHT, (height * taps) / maxTaps) },
+              { flexGrow: taps / maxTaps },
             ]}
           />
         </View>
@@ -72,14 +69,15 @@ export function BarChart({
 }
 
 const useStyles = createThemedStyles(colors => ({
-  chart: { flexDirection: 'row' },
-  column: { flex: 1, alignItems: 'center', justifyContent: 'flex-end' },
+  chart: { flexGrow: 1, minHeight: MIN_CHART_HEIGHT, flexDirection: 'row' },
+  column: { flex: 1, alignItems: 'center' },
   bar: {
     width: '72%',
+    height: MIN_BAR_HEIGHT,
     borderRadius: radii.sm,
     backgroundColor: colord(colors.primary).alpha(0.32).toRgbString(),
   },
   selectedBar: { backgroundColor: colors.primary },
-  // `locationX` is relative to the touched view; this cover makes that view span the chart.
+  // `locationX` is relative to the touched view; this overlay makes that view span the chart.
   touchTarget: { position: 'absolute', inset: 0 },
 }));

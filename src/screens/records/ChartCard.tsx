@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/controls/AppText';
 import { Card } from '../../components/controls/Card';
@@ -9,6 +9,7 @@ import {
   sumTaps,
   type TapHistory,
 } from '../../domain/statistics';
+import { formatCount } from '../../localization/format';
 import { recordsStrings } from '../../localization/records';
 import { spacing } from '../../styles/tokens';
 import { BarChart } from './BarChart';
@@ -16,30 +17,47 @@ import { ChartAxis } from './ChartAxis';
 
 const DAY_COUNTS = [7, 14, 30] as const;
 
+interface ChartSelection {
+  dayCount: number;
+  /** Null, or a date outside the range, selects today. */
+  touchedDate: DateKey | null;
+}
+
+export const DEFAULT_CHART_SELECTION: ChartSelection = {
+  dayCount: DAY_COUNTS[0],
+  touchedDate: null,
+};
+
 interface ChartCardProps {
   history: TapHistory;
   today: DateKey;
+  selection: ChartSelection;
+  onChange: (selection: ChartSelection) => void;
 }
 
-export function ChartCard({ history, today }: ChartCardProps): ReactElement {
-  const [dayCount, setDayCount] = useState<number>(DAY_COUNTS[0]);
-  const [touchedDate, setTouchedDate] = useState<DateKey | null>(null);
+export function ChartCard({
+  history,
+  today,
+  selection,
+  onChange,
+}: ChartCardProps): ReactElement {
+  const { dayCount, touchedDate } = selection;
   const dates = listDates(shiftDate(today, 1 - dayCount), dayCount);
   const selectedDate = dates.find(date => date === touchedDate) ?? today;
   const totalTaps = sumTaps(history, dates);
 
   return (
-    <Card>
+    <Card style={styles.card}>
       <SegmentedRow
         label={recordsStrings.chartRange}
         values={DAY_COUNTS}
         selectedValue={dayCount}
         formatValue={recordsStrings.formatDays}
-        onChange={setDayCount}
+        onChange={count => onChange({ ...selection, dayCount: count })}
         testID="records-range"
       />
-      <View style={styles.readout}>
-        <View>
+      <View style={styles.summary}>
+        <View style={styles.selectedDay}>
           <AppText
             variant="caption"
             color="secondaryText"
@@ -53,11 +71,18 @@ export function ChartCard({ history, today }: ChartCardProps): ReactElement {
             {recordsStrings.formatTaps(getTapsOnDate(history, selectedDate))}
           </AppText>
         </View>
-        {totalTaps > 0 && (
+        <View style={styles.average}>
           <AppText variant="caption" color="secondaryText">
-            {recordsStrings.formatAverage(Math.round(totalTaps / dayCount))}
+            {recordsStrings.dailyAverage}
           </AppText>
-        )}
+          <AppText
+            variant="heading"
+            color="secondaryText"
+            testID="records-average-taps"
+          >
+            {formatCount(Math.round(totalTaps / dayCount))}
+          </AppText>
+        </View>
       </View>
       <View style={styles.chart}>
         <BarChart
@@ -66,7 +91,7 @@ export function ChartCard({ history, today }: ChartCardProps): ReactElement {
             taps: getTapsOnDate(history, date),
           }))}
           selectedDate={selectedDate}
-          onSelect={setTouchedDate}
+          onSelect={date => onChange({ ...selection, touchedDate: date })}
         />
         <ChartAxis dates={dates} />
         {totalTaps === 0 && (
@@ -87,17 +112,16 @@ export function ChartCard({ history, today }: ChartCardProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  readout: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'flex-end',
-    justifyContent: 'space-between',
-    columnGap: spacing.sm,
-  },
-  chart: { gap: spacing.sm },
+  card: { flexGrow: 1 },
+  summary: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },
+  selectedDay: { flex: 1 },
+  average: { maxWidth: '45%', alignItems: 'flex-end' },
+  chart: { flexGrow: 1, gap: spacing.sm },
   emptyMessage: {
     position: 'absolute',
-    top: spacing.xxl,
+    top: 0,
+    bottom: spacing.xxl,
+    justifyContent: 'center',
     left: spacing.xl,
     right: spacing.xl,
     pointerEvents: 'none',

@@ -28,6 +28,6 @@ export function GoalCard({
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center' },
+  card: { flexGrow: 1, flexDirection: 'row', alignItems: 'center' },
   text: { flex: 1 },
 });

@@ -1,53 +1,64 @@
-import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { AdBanner } from '../../components/ads/AdBanner';
+import { type ReactElement, useState } from 'react';
+import { FooterAd, HeaderAd } from '../../components/ads/AdBanner';
+import { Columns, useHasTwoColumns } from '../../components/controls/Columns';
 import { ScrollScreen } from '../../components/controls/ScrollScreen';
-import { sumMonthTaps } from '../../domain/statistics';
 import { useTapStatistics } from '../../hooks/useTapStatistics';
 import { useToday } from '../../hooks/useToday';
+import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { sectionTitles } from '../../localization/common';
-import { recordsStrings } from '../../localization/records';
-import { spacing } from '../../styles/tokens';
 import { ActivityStats } from './ActivityStats';
-import { ChartCard } from './ChartCard';
+import { ChartCard, DEFAULT_CHART_SELECTION } from './ChartCard';
 import { GoalCard } from './GoalCard';
-import { TotalTile } from './TotalTile';
+import { PeriodTotals } from './PeriodTotals';
 import { UnlockCard } from './UnlockCard';
 
+/** The chart spans the window in portrait, and sits beside the other cards in landscape. */
 export function RecordsScreen(): ReactElement {
   const today = useToday();
-  const { history, todayTaps, weekTaps, weeklyGoal } = useTapStatistics();
+  const { history, weekTaps, weeklyGoal } = useTapStatistics();
+  const { isLandscape } = useWindowLayout();
+  const isChartInColumn = useHasTwoColumns() && isLandscape;
+  // A rotation remounts the chart, so its state lives here.
+  const [selection, setSelection] = useState(DEFAULT_CHART_SELECTION);
+
+  const chartCard = (
+    <ChartCard
+      history={history}
+      today={today}
+      selection={selection}
+      onChange={setSelection}
+    />
+  );
+  const goalCard = <GoalCard weekTaps={weekTaps} weeklyGoal={weeklyGoal} />;
+
   return (
     <ScrollScreen
+      isFullWidth
       title={sectionTitles.records}
-      footer={<AdBanner />}
+      headerActions={<HeaderAd />}
+      footer={<FooterAd />}
       testID="records-screen"
     >
-      <View style={styles.totals}>
-        <TotalTile
-          label={recordsStrings.today}
-          taps={todayTaps}
-          testID="records-today-total"
-        />
-        <TotalTile
-          label={recordsStrings.week}
-          taps={weekTaps}
-          testID="records-week-total"
-        />
-        <TotalTile
-          label={recordsStrings.month}
-          taps={sumMonthTaps(history, today)}
-          testID="records-month-total"
-        />
-      </View>
-      <ChartCard history={history} today={today} />
-      <GoalCard weekTaps={weekTaps} weeklyGoal={weeklyGoal} />
-      <ActivityStats />
+      {isChartInColumn ? (
+        <Columns>
+          {chartCard}
+          <>
+            <PeriodTotals />
+            {goalCard}
+            <ActivityStats />
+          </>
+        </Columns>
+      ) : (
+        <>
+          <PeriodTotals />
+          {chartCard}
+          <Columns>
+            {goalCard}
+            <ActivityStats />
+          </Columns>
+        </>
+      )}
       <UnlockCard />
     </ScrollScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  totals: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-});

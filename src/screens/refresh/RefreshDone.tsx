@@ -47,6 +47,7 @@ export function RefreshDone({
         <View style={styles.buttons}>
           <Button
             variant="secondary"
+            icon="restart"
             label={refreshStrings.again}
             onPress={onRestart}
             testID="refresh-again-button"

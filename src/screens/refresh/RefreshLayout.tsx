@@ -1,6 +1,6 @@
 import { colord } from 'colord';
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ProgressRing } from '../../components/controls/ProgressRing';
 import { getScene } from '../../data/scenes';
@@ -12,9 +12,10 @@ import { COLORS } from '../../styles/colors';
 import { createThemedStyles } from '../../styles/theme';
 import { radii, spacing } from '../../styles/tokens';
 
-const MAX_RING_SIZE = 560;
+const MAX_RING_SIZE = 680;
 /** The key's share of the ring's diameter. The case's rounded corners clear the ring. */
 const KEY_SCALE = 0.7;
+const STROKE_SCALE = 0.03;
 
 interface RefreshLayoutProps {
   design: Design;
@@ -65,15 +66,23 @@ export function RefreshLayout({
         <ProgressRing
           progress={progress}
           size={ringSize}
-          strokeWidth={10}
+          strokeWidth={Math.round(ringSize * STROKE_SCALE)}
           color={ringColor}
           trackColor={colord(ringColor).alpha(0.22).toRgbString()}
         >
           <View style={{ width: keySize, height: keySize }}>{ringContent}</View>
         </ProgressRing>
       </View>
-      <View style={[styles.textArea, isLandscape && styles.textColumn]}>
-        <View style={styles.plate}>{children}</View>
+      <View style={styles.textArea}>
+        <ScrollView
+          alwaysBounceVertical={false}
+          contentContainerStyle={[
+            styles.textContent,
+            isLandscape && styles.textColumn,
+          ]}
+        >
+          <View style={styles.panel}>{children}</View>
+        </ScrollView>
       </View>
     </View>
   );
@@ -84,13 +93,14 @@ const useStyles = createThemedStyles(colors => ({
   row: { flexDirection: 'row' },
   ringArea: { flex: 8, alignItems: 'center', justifyContent: 'flex-end' },
   ringColumn: { justifyContent: 'center' },
-  textArea: { flex: 5, alignItems: 'center', paddingTop: spacing.sm },
+  textArea: { flex: 5 },
+  textContent: { flexGrow: 1, alignItems: 'center', paddingTop: spacing.sm },
   textColumn: {
     alignItems: 'flex-start',
     justifyContent: 'center',
     paddingTop: 0,
   },
-  plate: {
+  panel: {
     maxWidth: '100%',
     padding: spacing.lg,
     borderRadius: radii.lg,

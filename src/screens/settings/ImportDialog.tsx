@@ -3,8 +3,10 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/controls/AppText';
 import { Button } from '../../components/controls/Button';
 import { Dialog } from '../../components/controls/Dialog';
+import { DialogActions } from '../../components/controls/DialogActions';
 import { Icon } from '../../components/controls/Icon';
 import type { ImportPlan } from '../../domain/importPlan';
+import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { commonStrings } from '../../localization/common';
 import { importStrings } from '../../localization/dataImport';
 import type { PreparedImport } from '../../runtime/dataTransfer';
@@ -24,6 +26,7 @@ export function ImportDialog({
   onClose,
 }: ImportDialogProps): ReactElement {
   const colors = useColors();
+  const { isShort } = useWindowLayout();
   const closeButton = (
     <Button
       label={commonStrings.close}
@@ -36,6 +39,7 @@ export function ImportDialog({
     return (
       <Dialog
         title={importStrings.errorTitle}
+        iconTile={{ icon: 'file-alert-outline', accent: 'red' }}
         message={importStrings.formatError(preparedImport.error)}
         onDismiss={onClose}
         testID="import-error-dialog"
@@ -50,6 +54,7 @@ export function ImportDialog({
     return (
       <Dialog
         title={importStrings.nothingNewTitle}
+        iconTile={{ icon: 'check-bold', accent: 'green' }}
         message={importStrings.nothingNewMessage}
         onDismiss={onClose}
         testID="import-nothing-new-dialog"
@@ -62,13 +67,17 @@ export function ImportDialog({
   return (
     <Dialog
       title={importStrings.previewTitle}
+      iconTile={{ icon: 'tray-arrow-down', accent: 'blue' }}
       message={importStrings.previewMessage}
       onDismiss={onClose}
       testID="import-preview-dialog"
     >
       <View style={styles.changes}>
         {changes.map(change => (
-          <View key={change} style={styles.change}>
+          <View
+            key={change}
+            style={[styles.change, isShort && styles.halfWidth]}
+          >
             <Icon name="plus-circle" size={20} color={colors.accents.green} />
             <AppText variant="label" style={styles.changeText}>
               {change}
@@ -76,23 +85,36 @@ export function ImportDialog({
           </View>
         ))}
       </View>
-      <Button
-        label={importStrings.confirm}
-        onPress={() => onConfirm(preparedImport.plan)}
-        testID="import-confirm-button"
-      />
-      <Button
-        variant="secondary"
-        label={commonStrings.cancel}
-        onPress={onClose}
-        testID="import-cancel-button"
-      />
+      <DialogActions>
+        <Button
+          label={importStrings.confirm}
+          onPress={() => onConfirm(preparedImport.plan)}
+          testID="import-confirm-button"
+        />
+        <Button
+          variant="secondary"
+          label={commonStrings.cancel}
+          onPress={onClose}
+          testID="import-cancel-button"
+        />
+      </DialogActions>
     </Dialog>
   );
 }
 
 const styles = StyleSheet.create({
-  changes: { gap: spacing.sm, marginBottom: spacing.sm },
-  change: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  changes: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    rowGap: spacing.sm,
+    marginBottom: spacing.sm,
+  },
+  change: {
+    width: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+  },
+  halfWidth: { width: '50%' },
   changeText: { flex: 1 },
 });

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { ActionRow } from '../../components/controls/ActionRow';
 import { AppText } from '../../components/controls/AppText';
+import { Columns } from '../../components/controls/Columns';
 import { Divider } from '../../components/controls/Divider';
 import { ScrollScreen } from '../../components/controls/ScrollScreen';
 import { sectionTitles } from '../../localization/common';
@@ -18,28 +19,38 @@ import { SubscriptionCard } from './SubscriptionCard';
 export function SettingsScreen(): ReactElement {
   const navigation = useNavigation();
   return (
-    <ScrollScreen title={sectionTitles.settings} testID="settings-screen">
-      <AppearanceSection />
-      <SoundSection />
-      <RefreshNotificationCard />
-      <SubscriptionCard />
-      <SettingsSection title={settingsStrings.data}>
-        <ExportRow />
-        <Divider />
-        <ImportRow />
-        <Divider />
-        <DeleteAllRow />
-      </SettingsSection>
-      <SettingsSection title={settingsStrings.about}>
-        <ActionRow
-          icon="music-box-multiple-outline"
-          accent="pink"
-          title={settingsStrings.credits}
-          description={settingsStrings.creditsDescription}
-          onPress={() => navigation.navigate('Credits')}
-          testID="settings-credits-row"
-        />
-      </SettingsSection>
+    <ScrollScreen
+      isFullWidth
+      title={sectionTitles.settings}
+      testID="settings-screen"
+    >
+      <Columns>
+        <>
+          <AppearanceSection />
+          <SoundSection />
+          <RefreshNotificationCard />
+        </>
+        <>
+          <SubscriptionCard />
+          <SettingsSection title={settingsStrings.data}>
+            <ExportRow />
+            <Divider />
+            <ImportRow />
+            <Divider />
+            <DeleteAllRow />
+          </SettingsSection>
+          <SettingsSection title={settingsStrings.about}>
+            <ActionRow
+              icon="music-box-multiple-outline"
+              accent="pink"
+              title={settingsStrings.credits}
+              description={settingsStrings.creditsDescription}
+              onPress={() => navigation.navigate('Credits')}
+              testID="settings-credits-row"
+            />
+          </SettingsSection>
+        </>
+      </Columns>
       <AppText variant="caption" color="secondaryText" isCentered>
         {settingsStrings.privacyNote}
       </AppText>

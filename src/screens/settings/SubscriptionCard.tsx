@@ -1,10 +1,10 @@
 import { type ReactElement, useEffect } from 'react';
-import { Linking } from 'react-native';
 import { useStore } from 'zustand';
 import { AppText } from '../../components/controls/AppText';
 import { Button } from '../../components/controls/Button';
 import { Notice } from '../../components/controls/Notice';
 import { RowContent } from '../../components/controls/RowContent';
+import { useOpenUrl } from '../../hooks/useOpenUrl';
 import { useRuntime } from '../../hooks/useRuntime';
 import { commonStrings } from '../../localization/common';
 import { subscriptionStrings as strings } from '../../localization/subscription';
@@ -85,18 +85,13 @@ function OfferActions(): ReactElement {
 }
 
 export function SubscriptionCard(): ReactElement {
-  const { services, subscription, toasts } = useRuntime();
+  const { services, subscription } = useRuntime();
+  const openUrl = useOpenUrl(strings.linkError);
   const { adsRemoved, outcome } = useStore(subscription.store);
 
   useEffect(() => {
     subscription.loadOffer();
   }, [subscription]);
-
-  function openManagementPage(): void {
-    Linking.openURL(services.billing.getManagementUrl()).catch(() =>
-      toasts.showToast(strings.linkError, 'error'),
-    );
-  }
 
   return (
     <SettingsSection title={strings.sectionTitle}>
@@ -120,7 +115,7 @@ export function SubscriptionCard(): ReactElement {
           variant="secondary"
           icon="open-in-new"
           label={strings.manage}
-          onPress={openManagementPage}
+          onPress={() => openUrl(services.billing.getManagementUrl())}
           testID="settings-manage-button"
         />
       ) : (

@@ -1,14 +1,12 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/controls/AppText';
-import { Icon } from '../../components/controls/Icon';
-import { Touchable } from '../../components/controls/Touchable';
-import { DesignArtwork } from '../../components/designs/DesignArtwork';
-import { useDesignCard } from '../../components/designs/useDesignCard';
+import { AppText } from '../controls/AppText';
+import { Icon } from '../controls/Icon';
+import { Touchable } from '../controls/Touchable';
+import { DesignArtwork } from './DesignArtwork';
+import { useDesignCard } from './useDesignCard';
 import type { Design } from '../../domain/design';
 import { radii, spacing } from '../../styles/tokens';
-
-const ARTWORK_ASPECT_RATIO = 1.2;
 
 interface DesignTileProps {
   design: Design;
@@ -16,7 +14,7 @@ interface DesignTileProps {
   testID: string;
 }
 
-/** The compact card of the Favourites and Recents rows. */
+/** A compact card, for horizontal rows. */
 export const DesignTile = memo(function DesignTileView({
   design,
   width,
@@ -30,11 +28,7 @@ export const DesignTile = memo(function DesignTileView({
       style={[styles.tile, { width }]}
     >
       <View style={styles.artwork}>
-        <DesignArtwork
-          design={design}
-          width={width}
-          height={Math.round(width / ARTWORK_ASPECT_RATIO)}
-        />
+        <DesignArtwork design={design} width={width} />
       </View>
       <View style={styles.caption}>
         {remainingTaps > 0 && <Icon name="lock" size={13} />}
