@@ -1,6 +1,7 @@
 import { useWindowDimensions } from 'react-native';
 
 const TABLET_SHORT_SIDE = 600;
+const TALL_WINDOW_HEIGHT = 1100;
 const LARGE_FONT_SCALE = 1.5;
 
 export interface WindowLayout {
@@ -12,6 +13,8 @@ export interface WindowLayout {
   isWide: boolean;
   /** A phone in landscape. */
   isShort: boolean;
+  /** A large tablet in portrait. */
+  isTall: boolean;
   /** The system text size, where 1 is the default. */
   fontScale: number;
   /** Text needs the full width, so rows of text stack. */
@@ -29,6 +32,7 @@ export function useWindowLayout(): WindowLayout {
     isTablet,
     isWide: isLandscape || isTablet,
     isShort: isLandscape && !isTablet,
+    isTall: height >= TALL_WINDOW_HEIGHT,
     fontScale,
     isLargeText: fontScale >= LARGE_FONT_SCALE,
   };

@@ -45,3 +45,6 @@ export const typography = {
 } satisfies Record<string, TextStyle>;
 
 export type TextVariant = keyof typeof typography;
+
+/** Limits the growth of text that does not scroll, such as a header, so that the content keeps its room. */
+export const MAX_PINNED_FONT_SCALE = 1.4;

@@ -7,15 +7,17 @@ import { adStrings } from '../../localization/ads';
 import type { BannerAd } from '../../services/ads';
 import { ColorSchemeContext, createThemedStyles } from '../../styles/theme';
 import { radii, spacing } from '../../styles/tokens';
+import { MAX_PINNED_FONT_SCALE } from '../../styles/typography';
 import { AppText } from '../controls/AppText';
 import { Touchable } from '../controls/Touchable';
 import { KeyboardThumbnail } from '../keyboard/KeyboardThumbnail';
 import { SceneBackground } from '../scenes/SceneBackground';
 
 const KEYBOARD_SIZE = 76;
-/** The banner does not scroll, so its text grows less than the content's. */
-const MAX_FONT_SCALE = 1.4;
-const LINE_PROPS = { numberOfLines: 1, maxFontSizeMultiplier: MAX_FONT_SCALE };
+const LINE_PROPS = {
+  numberOfLines: 1,
+  maxFontSizeMultiplier: MAX_PINNED_FONT_SCALE,
+};
 
 interface AdCreativeProps {
   ad: BannerAd;

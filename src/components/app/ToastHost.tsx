@@ -1,15 +1,17 @@
 import { type ReactElement, useEffect } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import Animated, { FadeInUp, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { useIsAppActive } from '../../hooks/useIsAppActive';
 import { useReducedMotion } from '../../hooks/useReducedMotion';
 import { useRuntime } from '../../hooks/useRuntime';
+import { useScreenPadding } from '../../hooks/useScreenPadding';
+import { useWindowLayout } from '../../hooks/useWindowLayout';
 import type { ToastTone } from '../../stores/toastStore';
-import type { Accent } from '../../styles/colors';
+import { type Accent, COLORS } from '../../styles/colors';
 import type { IconName } from '../../styles/sections';
-import { createThemedStyles } from '../../styles/theme';
+import { ColorSchemeContext } from '../../styles/theme';
 import { MIN_TOUCH_SIZE, radii, shadows, spacing } from '../../styles/tokens';
 import { AppText } from '../controls/AppText';
 import { IconTile } from '../controls/IconTile';
@@ -25,14 +27,20 @@ const TONE_STYLES: Record<
   unlock: { icon: 'party-popper', accent: 'amber', durationMs: 5000 },
 };
 
-/** Shows the current toast below the header. It takes no touches, so it never interrupts tapping. */
+/**
+ * Shows the current toast below the header, or over it where height is scarce. It is dark in both
+ * schemes, to stand out from the cards. It takes no touches, so it never interrupts tapping.
+ */
 export function ToastHost(): ReactElement {
-  const styles = useStyles();
   const { toasts } = useRuntime();
   const toast = useStore(toasts.store);
   const isAppActive = useIsAppActive();
   const isMotionReduced = useReducedMotion();
-  const top = useSafeAreaInsets().top + MIN_TOUCH_SIZE + spacing.xl;
+  const { paddingLeft, paddingRight } = useScreenPadding();
+  const headerOffset = useWindowLayout().isShort
+    ? 0
+    : MIN_TOUCH_SIZE + spacing.lg;
+  const top = useSafeAreaInsets().top + headerOffset + spacing.sm;
 
   // A toast waits for the foreground, so that a failure in the background is seen.
   useEffect(() => {
@@ -48,40 +56,42 @@ export function ToastHost(): ReactElement {
   }, [toast, toasts, isAppActive]);
 
   return (
-    <View style={[styles.host, { top }]}>
-      {toast?.tone === 'unlock' && isAppActive && !isMotionReduced && (
-        <Celebration key={toast.message} />
-      )}
-      {toast && (
-        <Animated.View
-          entering={isMotionReduced ? undefined : FadeInUp}
-          exiting={isMotionReduced ? undefined : FadeOut}
-          testID="toast"
-          style={styles.toast}
-        >
-          <IconTile
-            icon={TONE_STYLES[toast.tone].icon}
-            accent={TONE_STYLES[toast.tone].accent}
-            size={32}
-          />
-          <AppText
-            variant="smallLabel"
-            testID="toast-message"
-            style={styles.message}
+    <ColorSchemeContext value="dark">
+      <View
+        style={[styles.host, { top, left: paddingLeft, right: paddingRight }]}
+      >
+        {toast?.tone === 'unlock' && isAppActive && !isMotionReduced && (
+          <Celebration key={toast.message} />
+        )}
+        {toast && (
+          <Animated.View
+            entering={isMotionReduced ? undefined : FadeInUp}
+            exiting={isMotionReduced ? undefined : FadeOut}
+            testID="toast"
+            style={styles.toast}
           >
-            {toast.message}
-          </AppText>
-        </Animated.View>
-      )}
-    </View>
+            <IconTile
+              icon={TONE_STYLES[toast.tone].icon}
+              accent={TONE_STYLES[toast.tone].accent}
+              size={32}
+            />
+            <AppText
+              variant="smallLabel"
+              testID="toast-message"
+              style={styles.message}
+            >
+              {toast.message}
+            </AppText>
+          </Animated.View>
+        )}
+      </View>
+    </ColorSchemeContext>
   );
 }
 
-const useStyles = createThemedStyles(colors => ({
+const styles = StyleSheet.create({
   host: {
     position: 'absolute',
-    left: spacing.lg,
-    right: spacing.lg,
     alignItems: 'center',
     pointerEvents: 'none',
   },
@@ -93,10 +103,10 @@ const useStyles = createThemedStyles(colors => ({
     padding: spacing.md,
     paddingRight: spacing.lg,
     borderRadius: radii.lg,
-    borderWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.card,
+    borderWidth: StyleSheet.hairlineWidth,
+    borderColor: COLORS.dark.secondaryText,
+    backgroundColor: COLORS.dark.fill,
     boxShadow: shadows.raised,
   },
   message: { flexShrink: 1 },
-}));
+});

@@ -8,6 +8,8 @@ import { spacing } from '../../styles/tokens';
 const MIN_COLUMN_WIDTH = 300;
 
 interface ColumnsProps {
+  /** Stacks the columns even where they fit. */
+  isStacked?: boolean;
   /** One child per column. A fragment groups several views into one column. */
   children: ReactNode;
 }
@@ -19,14 +21,12 @@ export function useHasTwoColumns(): boolean {
 }
 
 /** Two equal columns across the window, stacked when they do not fit. Children stay mounted through the change. */
-export function Columns({ children }: ColumnsProps): ReactElement {
-  const hasTwoColumns = useHasTwoColumns();
+export function Columns({ isStacked, children }: ColumnsProps): ReactElement {
+  const isRow = useHasTwoColumns() && !isStacked;
   return (
-    <View style={[styles.stack, hasTwoColumns && styles.row]}>
+    <View style={[styles.stack, isRow && styles.row]}>
       {Children.map(children, child => (
-        <View style={[styles.stack, hasTwoColumns && styles.column]}>
-          {child}
-        </View>
+        <View style={[styles.stack, isRow && styles.column]}>{child}</View>
       ))}
     </View>
   );

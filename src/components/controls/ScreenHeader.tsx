@@ -2,14 +2,13 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { spacing } from '../../styles/tokens';
+import { MAX_PINNED_FONT_SCALE } from '../../styles/typography';
 import { AppText } from './AppText';
 import { BackButton } from './BackButton';
 import { HeaderBar } from './HeaderBar';
 
 /** Below this window width, a title beside three buttons needs the smaller type. */
 const MIN_LARGE_TITLE_WIDTH = 360;
-/** The header does not scroll, so its text grows less than the content's. */
-export const MAX_HEADER_FONT_SCALE = 1.4;
 
 interface ScreenHeaderProps {
   title: string;
@@ -33,7 +32,7 @@ export function ScreenHeader({
         variant={width < MIN_LARGE_TITLE_WIDTH ? 'heading' : 'title'}
         role="heading"
         numberOfLines={1}
-        maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+        maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
         style={styles.title}
       >
         {title}

@@ -5,14 +5,15 @@ import { AppText } from '../../components/controls/AppText';
 import { BackButton } from '../../components/controls/BackButton';
 import { ScreenHeader } from '../../components/controls/ScreenHeader';
 import { ScreenStatusBar } from '../../components/controls/ScreenStatusBar';
+import { TextPanel } from '../../components/controls/TextPanel';
 import type { Design } from '../../domain/design';
 import { useScreenPadding } from '../../hooks/useScreenPadding';
 import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { designStrings } from '../../localization/design';
 import { spacing } from '../../styles/tokens';
+import { MAX_PINNED_FONT_SCALE } from '../../styles/typography';
 import { BoardActions } from './BoardActions';
 import { TapCount } from './TapCount';
-import { TextPanel } from './TextPanel';
 
 interface BoardLayoutProps {
   design: Design;
@@ -50,10 +51,18 @@ export function BoardLayout({
           <ScreenStatusBar />
           <BackButton isOverScene />
           <TextPanel>
-            <AppText variant="heading" role="heading" numberOfLines={3}>
+            <AppText
+              variant="heading"
+              maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
+              role="heading"
+              numberOfLines={3}
+            >
               {design.name}
             </AppText>
-            <AppText variant="smallLabel">
+            <AppText
+              variant="smallLabel"
+              maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
+            >
               {designStrings.formatSummary(design)}
             </AppText>
           </TextPanel>

@@ -2,10 +2,11 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { AppText } from '../../components/controls/AppText';
+import { TextPanel } from '../../components/controls/TextPanel';
 import { useRuntime } from '../../hooks/useRuntime';
 import { boardStrings } from '../../localization/board';
 import { formatCount } from '../../localization/format';
-import { TextPanel } from './TextPanel';
+import { MAX_PINNED_FONT_SCALE } from '../../styles/typography';
 
 interface TapCountProps {
   /** Selects the smaller type, for a side column or a short window. */
@@ -28,11 +29,15 @@ export function TapCount({ isCompact }: TapCountProps): ReactElement {
     >
       <AppText
         variant={isCompact ? 'number' : 'display'}
+        maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
         testID="board-tap-count"
       >
         {formatCount(todayTaps)}
       </AppText>
-      <AppText variant="smallLabel">
+      <AppText
+        variant="smallLabel"
+        maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
+      >
         {boardStrings.formatTapUnit(todayTaps)}
       </AppText>
     </TextPanel>

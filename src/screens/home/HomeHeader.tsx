@@ -5,8 +5,8 @@ import { HeaderAd } from '../../components/ads/AdBanner';
 import { AppText } from '../../components/controls/AppText';
 import { HeaderBar } from '../../components/controls/HeaderBar';
 import { IconButton } from '../../components/controls/IconButton';
-import { MAX_HEADER_FONT_SCALE } from '../../components/controls/ScreenHeader';
 import { commonStrings, sectionTitles } from '../../localization/common';
+import { MAX_PINNED_FONT_SCALE } from '../../styles/typography';
 
 export function HomeHeader(): ReactElement {
   const navigation = useNavigation();
@@ -15,7 +15,7 @@ export function HomeHeader(): ReactElement {
       <AppText
         variant="largeTitle"
         role="heading"
-        maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+        maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
         style={styles.title}
       >
         {commonStrings.appName}

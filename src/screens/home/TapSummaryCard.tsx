@@ -8,6 +8,7 @@ import { GoalRing } from '../../components/GoalRing';
 import { Keycap } from '../../components/keyboard/Keycap';
 import type { Legend } from '../../domain/legend';
 import { useTapStatistics } from '../../hooks/useTapStatistics';
+import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { sectionTitles } from '../../localization/common';
 import { formatCount } from '../../localization/format';
 import { homeStrings } from '../../localization/home';
@@ -22,16 +23,17 @@ const REFRESH_LEGEND: Legend = {
 export function TapSummaryCard(): ReactElement {
   const navigation = useNavigation();
   const { todayTaps, weekTaps, weeklyGoal } = useTapStatistics();
+  const { isLargeText } = useWindowLayout();
   return (
-    <Card style={styles.card}>
+    <Card style={[styles.card, !isLargeText && styles.row]}>
       <Touchable
         label={homeStrings.formatSummaryLabel(todayTaps, weekTaps, weeklyGoal)}
         onPress={() => navigation.navigate('Records')}
         testID="home-summary-button"
-        style={styles.summary}
+        style={[styles.summary, styles.row, !isLargeText && styles.fill]}
       >
         <GoalRing weekTaps={weekTaps} weeklyGoal={weeklyGoal} />
-        <View style={styles.figures}>
+        <View style={styles.fill}>
           <View style={styles.today}>
             <AppText variant="number" testID="home-tap-count">
               {formatCount(todayTaps)}
@@ -53,7 +55,7 @@ export function TapSummaryCard(): ReactElement {
         label={homeStrings.refreshLabel}
         onPress={() => navigation.navigate('Refresh')}
         testID="home-refresh-button"
-        style={styles.refresh}
+        style={[styles.refresh, isLargeText && styles.refreshRow]}
       >
         <Keycap
           size={56}
@@ -70,18 +72,12 @@ export function TapSummaryCard(): ReactElement {
 const styles = StyleSheet.create({
   card: {
     flexGrow: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
     gap: spacing.sm,
     paddingVertical: spacing.md,
   },
-  summary: {
-    flex: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-  },
-  figures: { flex: 1 },
+  summary: { gap: spacing.md },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  fill: { flex: 1 },
   today: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -89,4 +85,5 @@ const styles = StyleSheet.create({
     columnGap: spacing.xs,
   },
   refresh: { alignItems: 'center', gap: 2 },
+  refreshRow: { flexDirection: 'row', gap: spacing.lg },
 });

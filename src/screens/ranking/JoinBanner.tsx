@@ -41,7 +41,7 @@ export function JoinBanner(): ReactElement {
 const styles = StyleSheet.create({
   banner: {
     flexGrow: 1,
-    maxHeight: 560,
+
     justifyContent: 'center',
     padding: spacing.lg,
   },

@@ -32,12 +32,12 @@ export function JoinView({ ranking }: JoinViewProps): ReactElement {
     ranking.joinRanking,
   );
   const { disclosure } = rankingStrings;
-  const { isShort } = useWindowLayout();
+  const { isShort, isTall } = useWindowLayout();
   const isBannerInColumn = useHasTwoColumns() && isShort;
 
   return (
     <ScrollScreen
-      isFullWidth
+      isFullWidth={!isTall}
       title={sectionTitles.ranking}
       testID="ranking-screen"
     >
@@ -57,8 +57,7 @@ export function JoinView({ ranking }: JoinViewProps): ReactElement {
         />
       )}
       {!isBannerInColumn && <JoinBanner />}
-      <Columns>
-        {' '}
+      <Columns isStacked={isTall}>
         <Card style={styles.disclosure} testID="ranking-disclosure-card">
           <AppText variant="heading" role="heading">
             {rankingStrings.disclosureTitle}
@@ -86,7 +85,6 @@ export function JoinView({ ranking }: JoinViewProps): ReactElement {
         <>
           {isBannerInColumn && <JoinBanner />}
           <Card style={!isBannerInColumn && styles.form}>
-            {' '}
             <NameFields
               form={form}
               submitLabel={

@@ -24,9 +24,9 @@ import { toDisplayRows } from './displayRows';
 import { LeaderboardSummary } from './LeaderboardSummary';
 import { LeaveDialog } from './LeaveDialog';
 import { ListPlaceholder } from './ListPlaceholder';
-import { PODIUM_RANKS } from './MedalKeycap';
 import { OfflineBanner } from './OfflineBanner';
 import { OwnRankCard } from './OwnRankCard';
+import { usePodiumRanks } from './Podium';
 import { RankRow } from './RankRow';
 import { RenameDialog } from './RenameDialog';
 import { useLeaderboard } from './useLeaderboard';
@@ -44,6 +44,7 @@ export function LeaderboardView({
   const colors = useColors();
   const padding = useScreenPadding();
   const { isLandscape } = useWindowLayout();
+  const podiumRanks = usePodiumRanks();
   const [leaderboardId, setLeaderboardId] = useState<LeaderboardId>('weekly');
   const [openDialog, setOpenDialog] = useState<'rename' | 'leave' | null>(null);
   const state = useLeaderboard(ranking, leaderboardId);
@@ -65,9 +66,11 @@ export function LeaderboardView({
   );
   const summary = <LeaderboardSummary state={state} rows={rows} />;
   const hasFailed = !state.leaderboard && !state.isLoading;
+  // In landscape the error needs the list's full height.
+  const isOfflineBannerVisible = state.isOffline && !(hasFailed && isLandscape);
   const listHeader = (
     <View style={styles.listHeader}>
-      {state.isOffline && (
+      {isOfflineBannerVisible && (
         <OfflineBanner fetchedAt={state.leaderboard?.fetchedAt} />
       )}
       {!isLandscape && !hasFailed && summary}
@@ -97,7 +100,7 @@ export function LeaderboardView({
           {!isLandscape && selector}
           <FlatList
             key={leaderboardId}
-            data={rows.slice(PODIUM_RANKS.length)}
+            data={rows.slice(podiumRanks.length)}
             keyExtractor={row => String(row.rank)}
             renderItem={({ item }) => <RankRow row={item} />}
             ListHeaderComponent={

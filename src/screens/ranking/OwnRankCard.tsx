@@ -8,6 +8,7 @@ import { rankingStrings } from '../../localization/ranking';
 import type { CachedLeaderboard } from '../../stores/ranking/rankingRecords';
 import { createThemedStyles, useColors } from '../../styles/theme';
 import { radii, shadows, spacing } from '../../styles/tokens';
+import { MAX_PINNED_FONT_SCALE } from '../../styles/typography';
 import { formatNextGoal, getScoreUnit } from './displayRows';
 
 interface OwnRankCardProps {
@@ -29,16 +30,29 @@ export function OwnRankCard({
     <View testID="ranking-own-card" style={styles.card}>
       <View accessible style={styles.summary}>
         <View style={styles.rank}>
-          <AppText variant="heading" color="primary" testID="ranking-own-rank">
+          <AppText
+            variant="heading"
+            maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
+            color="primary"
+            testID="ranking-own-rank"
+          >
             {ownRow ? `#${formatCount(ownRow.rank)}` : rankingStrings.you}
           </AppText>
         </View>
         <View style={styles.text}>
-          <AppText variant="label" color="onPrimary">
+          <AppText
+            variant="label"
+            maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
+            color="onPrimary"
+          >
             {playerName}
           </AppText>
           {leaderboard && (
-            <AppText variant="caption" color="onPrimary">
+            <AppText
+              variant="caption"
+              maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
+              color="onPrimary"
+            >
               {ownRow &&
                 `${formatQuantity(ownRow.score, getScoreUnit(leaderboard.id))} · `}
               {formatNextGoal(leaderboard)}

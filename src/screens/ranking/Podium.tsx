@@ -30,14 +30,20 @@ interface PodiumColumnProps {
 }
 
 /** Space below a pedestal's text, in dp, which sets the heights of the three steps. */
-const PEDESTAL_PADDING = { 1: 36, 2: 20, 3: 8 };
+const PEDESTAL_PADDING = { 1: 32, 2: 18, 3: 8 };
 
 /** A name's number alone on the second line would read as a score. */
 function bindTrailingNumber(name: string): string {
   return name.replace(/ (?=\d+$)/, '\u00a0');
 }
 
+/** The ranks that the podium shows. Large text does not fit its columns, so the list then shows every rank. */
+export function usePodiumRanks(): readonly PodiumRank[] {
+  return useWindowLayout().isLargeText ? [] : PODIUM_RANKS;
+}
+
 export function Podium({ rows, caption, action }: PodiumProps): ReactElement {
+  const ranks = usePodiumRanks();
   return (
     <PodiumBackdrop testID="ranking-podium" style={styles.podium}>
       <View style={styles.captionRow}>
@@ -47,7 +53,7 @@ export function Podium({ rows, caption, action }: PodiumProps): ReactElement {
         {action}
       </View>
       <View style={styles.columns}>
-        {PODIUM_RANKS.map(rank => (
+        {ranks.map(rank => (
           <PodiumColumn key={rank} rank={rank} row={rows[rank - 1]} />
         ))}
       </View>
@@ -80,6 +86,8 @@ function PodiumColumn({ rank, row }: PodiumColumnProps): ReactElement {
       >
         <AppText
           variant="heading"
+          numberOfLines={1}
+          adjustsFontSizeToFit
           color={row?.isOwn ? 'onPrimary' : 'text'}
           isCentered
         >
@@ -103,7 +111,7 @@ const styles = StyleSheet.create({
   captionRow: {
     flexDirection: 'row',
     alignItems: 'center',
-    paddingTop: spacing.sm,
+    paddingVertical: spacing.xs,
     paddingLeft: spacing.lg,
     paddingRight: spacing.sm,
   },

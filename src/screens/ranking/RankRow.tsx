@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../../components/controls/AppText';
+import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { formatCount } from '../../localization/format';
 import { rankingStrings } from '../../localization/ranking';
 import { createThemedStyles } from '../../styles/theme';
@@ -14,6 +15,7 @@ interface RankRowProps {
 
 export function RankRow({ row }: RankRowProps): ReactElement {
   const styles = useStyles();
+  const { isLargeText } = useWindowLayout();
   const { rank, name, score, isOwn } = row;
   return (
     <View
@@ -32,16 +34,18 @@ export function RankRow({ row }: RankRowProps): ReactElement {
         {rank}
       </AppText>
       <PlayerAvatar name={name} />
-      <AppText variant="label" style={styles.name}>
-        {isOwn ? rankingStrings.formatOwnName(name) : name}
-      </AppText>
-      <AppText
-        variant="label"
-        color={isOwn ? 'primary' : 'text'}
-        style={styles.score}
-      >
-        {formatCount(score)}
-      </AppText>
+      <View style={[styles.text, !isLargeText && styles.textRow]}>
+        <AppText variant="label" style={styles.name}>
+          {isOwn ? rankingStrings.formatOwnName(name) : name}
+        </AppText>
+        <AppText
+          variant="label"
+          color={isOwn ? 'primary' : 'text'}
+          style={styles.score}
+        >
+          {formatCount(score)}
+        </AppText>
+      </View>
     </View>
   );
 }
@@ -61,6 +65,13 @@ const useStyles = createThemedStyles(colors => ({
   },
   ownRow: { borderColor: colors.primary, backgroundColor: colors.primaryFill },
   rank: { minWidth: 30, fontVariant: ['tabular-nums'] },
-  name: { flex: 1 },
+  text: { flex: 1 },
+  textRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+  },
+  name: { flexShrink: 1 },
   score: { fontVariant: ['tabular-nums'] },
 }));

@@ -14,6 +14,8 @@ const MIN_BAR_HEIGHT = 4;
 
 interface BarChartProps {
   days: DailyTaps[];
+  /** Drawn as a line behind the bars, unless it is 0. */
+  averageTaps: number;
   selectedDate: DateKey;
   onSelect: (date: DateKey) => void;
 }
@@ -21,6 +23,7 @@ interface BarChartProps {
 /** Thirty bars are too narrow to be targets, so the whole chart takes the touch and a drag moves the selection. */
 export function BarChart({
   days,
+  averageTaps,
   selectedDate,
   onSelect,
 }: BarChartProps): ReactElement {
@@ -44,6 +47,14 @@ export function BarChart({
       testID="records-chart"
       style={styles.chart}
     >
+      {averageTaps > 0 && (
+        <View
+          style={[
+            styles.averageLine,
+            { bottom: `${(averageTaps * 100) / maxTaps}%` },
+          ]}
+        />
+      )}
       {days.map(({ date, taps }) => (
         <View
           key={date}
@@ -70,6 +81,13 @@ export function BarChart({
 
 const useStyles = createThemedStyles(colors => ({
   chart: { flexGrow: 1, minHeight: MIN_CHART_HEIGHT, flexDirection: 'row' },
+  averageLine: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    height: 1,
+    backgroundColor: colord(colors.secondaryText).alpha(0.45).toRgbString(),
+  },
   column: { flex: 1, alignItems: 'center' },
   bar: {
     width: '72%',

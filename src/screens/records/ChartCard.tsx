@@ -45,6 +45,7 @@ export function ChartCard({
   const dates = listDates(shiftDate(today, 1 - dayCount), dayCount);
   const selectedDate = dates.find(date => date === touchedDate) ?? today;
   const totalTaps = sumTaps(history, dates);
+  const averageTaps = Math.round(totalTaps / dayCount);
 
   return (
     <Card style={styles.card}>
@@ -80,7 +81,7 @@ export function ChartCard({
             color="secondaryText"
             testID="records-average-taps"
           >
-            {formatCount(Math.round(totalTaps / dayCount))}
+            {formatCount(averageTaps)}
           </AppText>
         </View>
       </View>
@@ -90,6 +91,7 @@ export function ChartCard({
             date,
             taps: getTapsOnDate(history, date),
           }))}
+          averageTaps={averageTaps}
           selectedDate={selectedDate}
           onSelect={date => onChange({ ...selection, touchedDate: date })}
         />

@@ -4,6 +4,7 @@ import { Card } from '../../components/controls/Card';
 import { RowContent } from '../../components/controls/RowContent';
 import { GoalRing } from '../../components/GoalRing';
 import { recordsStrings } from '../../localization/records';
+import { spacing } from '../../styles/tokens';
 
 interface GoalCardProps {
   weekTaps: number;
@@ -28,6 +29,11 @@ export function GoalCard({
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1, flexDirection: 'row', alignItems: 'center' },
+  card: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingVertical: spacing.md,
+  },
   text: { flex: 1 },
 });

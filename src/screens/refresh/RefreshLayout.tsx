@@ -1,16 +1,16 @@
 import { colord } from 'colord';
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ProgressRing } from '../../components/controls/ProgressRing';
+import { TextPanel } from '../../components/controls/TextPanel';
 import { getScene } from '../../data/scenes';
 import type { Design } from '../../domain/design';
 import { type DesignScene, useDesignScene } from '../../hooks/useDesignScene';
 import { useScreenPadding } from '../../hooks/useScreenPadding';
 import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { COLORS } from '../../styles/colors';
-import { createThemedStyles } from '../../styles/theme';
-import { radii, spacing } from '../../styles/tokens';
+import { spacing } from '../../styles/tokens';
 
 const MAX_RING_SIZE = 680;
 /** The key's share of the ring's diameter. The case's rounded corners clear the ring. */
@@ -52,7 +52,6 @@ export function RefreshLayout({
   ringContent,
   children,
 }: RefreshLayoutProps): ReactElement {
-  const styles = useStyles();
   const ringColor = getRingColor(useDesignScene(design));
   const { isLandscape } = useWindowLayout();
   const { ringSize, keySize } = useRingSize();
@@ -81,14 +80,14 @@ export function RefreshLayout({
             isLandscape && styles.textColumn,
           ]}
         >
-          <View style={styles.panel}>{children}</View>
+          <TextPanel style={styles.panel}>{children}</TextPanel>
         </ScrollView>
       </View>
     </View>
   );
 }
 
-const useStyles = createThemedStyles(colors => ({
+const styles = StyleSheet.create({
   layout: { flex: 1, gap: spacing.lg },
   row: { flexDirection: 'row' },
   ringArea: { flex: 8, alignItems: 'center', justifyContent: 'flex-end' },
@@ -100,10 +99,5 @@ const useStyles = createThemedStyles(colors => ({
     justifyContent: 'center',
     paddingTop: 0,
   },
-  panel: {
-    maxWidth: '100%',
-    padding: spacing.lg,
-    borderRadius: radii.lg,
-    backgroundColor: colors.overlay,
-  },
-}));
+  panel: { paddingTop: spacing.md, paddingBottom: spacing.lg },
+});

@@ -5,6 +5,7 @@ import { AppText } from '../../components/controls/AppText';
 import { Columns } from '../../components/controls/Columns';
 import { Divider } from '../../components/controls/Divider';
 import { ScrollScreen } from '../../components/controls/ScrollScreen';
+import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { sectionTitles } from '../../localization/common';
 import { settingsStrings } from '../../localization/settings';
 import { AppearanceSection } from './AppearanceSection';
@@ -18,13 +19,15 @@ import { SubscriptionCard } from './SubscriptionCard';
 
 export function SettingsScreen(): ReactElement {
   const navigation = useNavigation();
+  // One column fits a tall window without scrolling; two would leave half of it empty.
+  const { isTall } = useWindowLayout();
   return (
     <ScrollScreen
-      isFullWidth
+      isFullWidth={!isTall}
       title={sectionTitles.settings}
       testID="settings-screen"
     >
-      <Columns>
+      <Columns isStacked={isTall}>
         <>
           <AppearanceSection />
           <SoundSection />
