@@ -47,7 +47,7 @@ export const DesignCard = memo(function DesignCardView({
               <ProgressBar
                 progress={1 - remainingTaps / design.unlockTaps}
                 style={styles.progress}
-              />{' '}
+              />
             </>
           )}
           {!design.isCatalog && (

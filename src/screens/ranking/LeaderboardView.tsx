@@ -104,7 +104,7 @@ export function LeaderboardView({
             keyExtractor={row => String(row.rank)}
             renderItem={({ item }) => <RankRow row={item} />}
             ListHeaderComponent={
-              state.isOffline || !isLandscape ? listHeader : undefined
+              isOfflineBannerVisible || !isLandscape ? listHeader : undefined
             }
             ListEmptyComponent={<ListPlaceholder {...state} />}
             refreshControl={
