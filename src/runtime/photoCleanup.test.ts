@@ -88,3 +88,11 @@ test('deleting all data deletes every photo', async () => {
 
   expect(await countPhotos(runtime)).toBe(0);
 });
+
+test('the photo of an unreadable design stays', async () => {
+  const { services } = createTestServices();
+  await services.photos.importPhoto('kept.jpg');
+  services.storage.set('design/damaged', '{"scenePhotoUri":"kept.jpg","si');
+
+  expect(await countPhotos(launchRuntime(services, startPhotoCleanup))).toBe(1);
+});

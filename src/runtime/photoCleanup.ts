@@ -3,6 +3,7 @@ import type { Runtime } from './createRuntime';
 
 /** Deletes every photo that no design, draft or undo step refers to: at launch, and when a reference goes. */
 export function startPhotoCleanup({
+  database,
   dataDeletion,
   designs,
   services: { photos },
@@ -18,9 +19,14 @@ export function startPhotoCleanup({
   async function deleteUnreferencedPhotos(): Promise<void> {
     const storedFileNames = await photos.listPhotos();
     const referencedFileNames = new Set(listReferencedPhotos());
+    // A later release may be able to read these records, so their photos stay.
+    const unreadableTexts = database.listUnreadableTexts();
     await Promise.all(
       storedFileNames
         .filter(fileName => !referencedFileNames.has(fileName))
+        .filter(
+          fileName => !unreadableTexts.some(text => text.includes(fileName)),
+        )
         .map(photos.deletePhoto),
     );
   }

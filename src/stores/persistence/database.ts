@@ -12,6 +12,8 @@ export interface Database {
   /** Returns undefined for a missing or unreadable record. */
   read<Value>(key: string, schema: z.ZodType<Value>): Value | undefined;
   listKeys(prefix: string): string[];
+  /** The raw text of each record that failed to load. */
+  listUnreadableTexts(): string[];
   write(key: string, value: unknown): boolean;
   /** Writes all entries or none, then reloads every store. */
   writeAll(entries: readonly Entry[]): boolean;
@@ -71,6 +73,7 @@ export function openDatabase(
       return value;
     },
     listKeys,
+    listUnreadableTexts: () => [...unreadableTexts.values()],
     write: (key, value) =>
       tryWrite(() => {
         backUpUnreadableRecord(key);
