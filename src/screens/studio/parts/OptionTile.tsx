@@ -59,7 +59,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xs,
-    paddingHorizontal: 2,
     paddingVertical: 6,
   },
   checkbox: { position: 'absolute', top: spacing.xs, right: spacing.xs },
