@@ -16,7 +16,7 @@ export const gameStrings = {
     `${grid} by ${grid}. ${formatBest(bestScore)}`,
   start: 'Start',
   stop: 'Stop round',
-  abandoned: 'Round stopped, so it wasn’t scored.',
+  abandoned: 'Round stopped. No score.',
   getReady: 'Get ready',
   go: 'Go!',
   score: 'Score',

@@ -69,7 +69,7 @@ export function GameScreen(): ReactElement {
   return (
     <View testID="game-screen" style={styles.screen}>
       <ColorSchemeContext value="dark">
-        <SceneBackground sceneId="arcade" />
+        <SceneBackground sceneId="neon" />
         <ScreenHeader title={sectionTitles.game} isOverScene>
           {isRoundInProgress(phase) ? (
             <IconButton

@@ -65,9 +65,11 @@ export function CompareView({ lab }: CompareViewProps): ReactElement {
         onChange={lab.setSlotCount}
         testID="lab-slot-count-option"
       />
-      <AppText variant="heading" role="heading">
-        {compareStrings.formatPickerTitle(selectedSlotIndex + 1)}
-      </AppText>
+      {!isCompact && (
+        <AppText variant="heading" role="heading">
+          {compareStrings.formatPickerTitle(selectedSlotIndex + 1)}
+        </AppText>
+      )}
       {selectedBankId && (
         <SwitchPicker
           selectedBankId={selectedBankId}

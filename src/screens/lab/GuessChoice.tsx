@@ -9,7 +9,7 @@ import type { BankId } from '../../domain/soundBank';
 import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { guessStrings } from '../../localization/lab';
 import { createThemedStyles, useColors } from '../../styles/theme';
-import { spacing } from '../../styles/tokens';
+import { radii, spacing } from '../../styles/tokens';
 import { getSwitchCap } from './labDesign';
 
 export type ChoiceOutcome = 'correct' | 'wrong';
@@ -18,6 +18,7 @@ interface GuessChoiceProps {
   bankId: BankId;
   /** Puts each word of the name on its own line, so that all caps in a row have the same size. */
   isNarrow: boolean;
+  hasKeycap: boolean;
   isSelected: boolean;
   /** Null until the round is answered, and for a choice that is neither the answer nor the hidden switch. */
   outcome: ChoiceOutcome | null;
@@ -33,6 +34,7 @@ const OUTCOME_ICONS = {
 export function GuessChoice({
   bankId,
   isNarrow,
+  hasKeycap,
   isSelected,
   outcome,
   onPress,
@@ -54,7 +56,7 @@ export function GuessChoice({
       testID={testID}
       style={[styles.choice, outcome && styles[outcome]]}
     >
-      <FittedKeycap {...getSwitchCap(bankId)} minSize={24} />
+      {hasKeycap && <FittedKeycap {...getSwitchCap(bankId)} minSize={24} />}
       <AppText
         variant={isTablet ? 'heading' : 'smallLabel'}
         isCentered
@@ -66,6 +68,7 @@ export function GuessChoice({
         <View style={styles.badge}>
           <Icon
             name={OUTCOME_ICONS[outcome].name}
+            size={20}
             color={colors[OUTCOME_ICONS[outcome].color]}
           />
         </View>
@@ -77,12 +80,18 @@ export function GuessChoice({
 const useStyles = createThemedStyles(colors => ({
   choice: {
     flex: 1,
+    justifyContent: 'center',
     gap: spacing.xs,
-    paddingHorizontal: spacing.xs,
-    paddingBottom: spacing.xs,
+    padding: spacing.xs,
   },
   correct: { borderColor: colors.success, backgroundColor: colors.successFill },
   wrong: { borderColor: colors.danger, backgroundColor: colors.dangerFill },
   name: { fontSize: 12, lineHeight: 15 },
-  badge: { position: 'absolute', top: 2, right: 2 },
+  badge: {
+    position: 'absolute',
+    top: -6,
+    right: -6,
+    borderRadius: radii.round,
+    backgroundColor: colors.card,
+  },
 }));

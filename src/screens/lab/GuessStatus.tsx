@@ -75,7 +75,7 @@ export function GuessStatus({ round }: GuessStatusProps): ReactElement {
             key={index}
             size={capSize}
             material="abs"
-            color={index < round.streak ? colors.accents.green : colors.border}
+            color={colors.accents[index < round.streak ? 'green' : 'slate']}
             legend={index < round.streak ? CHECK_LEGEND : EMPTY_LEGEND}
           />
         ))}

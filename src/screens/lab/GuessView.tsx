@@ -5,7 +5,11 @@ import { AppText } from '../../components/controls/AppText';
 import { Button } from '../../components/controls/Button';
 import { getSoundBank } from '../../data/soundBanks';
 import { splitIntoChunks } from '../../domain/chunks';
-import { type GuessRound, STREAK_TO_ADVANCE } from '../../domain/guessGame';
+import {
+  type GuessRound,
+  MAX_CHOICE_COUNT,
+  STREAK_TO_ADVANCE,
+} from '../../domain/guessGame';
 import type { BankId } from '../../domain/soundBank';
 import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { guessStrings } from '../../localization/lab';
@@ -21,6 +25,9 @@ interface GuessViewProps {
   lab: LabStore;
 }
 
+/** In a shorter window, three rows of choices fit only as names. */
+const MIN_HEIGHT_FOR_ALL_KEYCAPS = 640;
+
 function getOutcome(round: GuessRound, bankId: BankId): ChoiceOutcome | null {
   if (!round.isAnswered) {
     return null;
@@ -33,10 +40,13 @@ function getOutcome(round: GuessRound, bankId: BankId): ChoiceOutcome | null {
 
 export function GuessView({ lab }: GuessViewProps): ReactElement {
   const round = useStore(lab.store, state => state.guessRound);
-  const { isWide } = useWindowLayout();
+  const { height, isWide } = useWindowLayout();
   const auditionBank = useAudition();
   const { choiceBankIds, selectedBankId } = round;
   const columnCount = Math.ceil(Math.sqrt(choiceBankIds.length));
+  const hasKeycaps =
+    choiceBankIds.length < MAX_CHOICE_COUNT ||
+    height >= MIN_HEIGHT_FOR_ALL_KEYCAPS;
 
   function renderChoice(bankId: BankId): ReactElement {
     return (
@@ -44,6 +54,7 @@ export function GuessView({ lab }: GuessViewProps): ReactElement {
         key={bankId}
         bankId={bankId}
         isNarrow={columnCount > 2 && !isWide}
+        hasKeycap={hasKeycaps}
         isSelected={bankId === selectedBankId}
         outcome={getOutcome(round, bankId)}
         onPress={() => {

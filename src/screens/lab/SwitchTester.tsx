@@ -68,7 +68,12 @@ export function SwitchTester({
       />
       <View style={styles.charts}>
         {title ? (
-          <AppText variant="smallLabel" numberOfLines={1} adjustsFontSizeToFit>
+          <AppText
+            variant="smallLabel"
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            style={styles.title}
+          >
             {title}
           </AppText>
         ) : null}
@@ -94,6 +99,7 @@ export function SwitchTester({
 const useStyles = createThemedStyles(colors => ({
   tester: { flex: 1, gap: spacing.sm },
   keyboard: { flexGrow: 3, minHeight: 80, marginHorizontal: '4%' },
+  title: { marginBottom: spacing.xs },
   charts: {
     flexGrow: 1,
     padding: spacing.sm,
