@@ -50,6 +50,19 @@ export const states: ScreenStates = {
     await choosePhoto(app, await createPhoto(app, 800, 600));
     await app.getElement('scene-photo-image').first().waitFor();
   },
+  'photo-on-board': async app => {
+    await app.launch('/board/night_drive');
+    await app.tapElement('board-edit-button');
+    await app.tapElement('studio-scene-tab');
+    await choosePhoto(app, await createPhoto(app, 800, 600));
+    await app.getElement('scene-photo-image').first().waitFor();
+    await app.tapElement('studio-save-button');
+    await app.page
+      .getByTestId('studio-screen')
+      .getByTestId('header-back-button')
+      .tap();
+    await app.getElement('toast').waitFor({ state: 'hidden' });
+  },
   'photo-denied': async app => {
     await openTab(app, 'scene');
     await app.setSwitches({ photos: 'denied' });

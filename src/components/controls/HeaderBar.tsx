@@ -27,5 +27,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.sm,
     paddingBottom: spacing.md,
+    // Bursts and pulses pass behind the title and buttons.
+    zIndex: 1,
   },
 });

@@ -5,7 +5,8 @@ import { renderComponent } from '../../../testing/renderComponent';
 import { createTestServices } from '../../../testing/testServices';
 import { SCENES } from '../../data/scenes';
 import { COLORS } from '../../styles/colors';
-import { DesignBackground, PHOTO_SCRIM_COLOR } from './DesignBackground';
+import { DesignBackground } from './DesignBackground';
+import { STATUS_BAR_SCRIM_COLOR } from './StatusBarScrim';
 
 extend([a11yPlugin]);
 
@@ -40,10 +41,17 @@ test('a photo that fails to load gives way to the default scene', async () => {
   ).toBeOnTheScreen();
 });
 
-test('text keeps a contrast of 4.5 over a white photo', () => {
-  const channel = 255 * (1 - colord(PHOTO_SCRIM_COLOR).alpha());
+test.each([
+  ['an overlay', COLORS.dark.overlay],
+  ['the status bar scrim', STATUS_BAR_SCRIM_COLOR],
+])('text on %s keeps a contrast of 4.5 over a white photo', (_, backing) => {
+  const { r, g, b, a } = colord(backing).toRgb();
+  const blendWithWhite = channel => channel * a + 255 * (1 - a);
+  const background = colord({
+    r: blendWithWhite(r),
+    g: blendWithWhite(g),
+    b: blendWithWhite(b),
+  });
 
-  expect(
-    colord({ r: channel, g: channel, b: channel }).contrast(COLORS.dark.text),
-  ).toBeGreaterThanOrEqual(4.5);
+  expect(background.contrast(COLORS.dark.text)).toBeGreaterThanOrEqual(4.5);
 });

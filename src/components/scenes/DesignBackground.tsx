@@ -5,17 +5,21 @@ import { type SceneFields, useDesignScene } from '../../hooks/useDesignScene';
 import { useRuntime } from '../../hooks/useRuntime';
 import { COLORS } from '../../styles/colors';
 import { SceneBackground } from './SceneBackground';
+import { StatusBarScrim } from './StatusBarScrim';
 
 interface DesignBackgroundProps {
   design: SceneFields;
+  /** Set when the background runs under the status bar. */
+  isFullScreen?: boolean;
 }
 
-/** The lightest scrim at which the dark scheme's `text` colour keeps 4.5:1 over a white photo. */
-export const PHOTO_SCRIM_COLOR = 'rgba(0, 0, 0, 0.57)';
-
-/** Fills its parent with the design's photo or preset scene. `useDesignScene` gives the tone. */
+/**
+ * Fills its parent with the design's photo or preset scene. `useDesignScene` gives the tone.
+ * A photo can have any brightness, so text over it needs the `overlay` colour behind it.
+ */
 export function DesignBackground({
   design,
+  isFullScreen,
 }: DesignBackgroundProps): ReactElement {
   const { services, missingPhotos } = useRuntime();
   const scene = useDesignScene(design);
@@ -38,12 +42,11 @@ export function DesignBackground({
         testID="scene-photo-image"
         style={StyleSheet.absoluteFill}
       />
-      <View style={[StyleSheet.absoluteFill, styles.scrim]} />
+      {isFullScreen && <StatusBarScrim />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   container: { backgroundColor: COLORS.dark.background, pointerEvents: 'none' },
-  scrim: { backgroundColor: PHOTO_SCRIM_COLOR },
 });

@@ -15,7 +15,7 @@ export function Board({ design }: BoardProps): ReactElement {
   const { tone } = useDesignScene(design);
   return (
     <ColorSchemeContext value={tone}>
-      <DesignBackground design={design} />
+      <DesignBackground design={design} isFullScreen />
       <BoardLayout design={design}>
         <PlayableKeyboard design={design} testArea="board" countsTaps />
       </BoardLayout>

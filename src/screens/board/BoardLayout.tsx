@@ -7,6 +7,7 @@ import { ScreenHeader } from '../../components/controls/ScreenHeader';
 import { ScreenStatusBar } from '../../components/controls/ScreenStatusBar';
 import { TextPanel } from '../../components/controls/TextPanel';
 import type { Design } from '../../domain/design';
+import { useDesignScene } from '../../hooks/useDesignScene';
 import { useScreenPadding } from '../../hooks/useScreenPadding';
 import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { designStrings } from '../../localization/design';
@@ -31,6 +32,7 @@ export function BoardLayout({
   children,
 }: BoardLayoutProps): ReactElement {
   const { width, height, isLandscape, isTablet } = useWindowLayout();
+  const isOverPhoto = useDesignScene(design).kind === 'photo';
   const insets = useSafeAreaInsets();
   const padding = useScreenPadding();
   const keyboardMargin = isTablet ? spacing.xxl : spacing.md;
@@ -68,7 +70,7 @@ export function BoardLayout({
           </TextPanel>
         </View>
       ) : (
-        <ScreenHeader title={design.name} isOverScene>
+        <ScreenHeader title={design.name} isOverScene isOverPhoto={isOverPhoto}>
           <BoardActions design={design} />
         </ScreenHeader>
       )}

@@ -25,7 +25,7 @@ export function RefreshScreen(): ReactElement {
   return (
     <View testID="refresh-screen" style={styles.screen}>
       <ColorSchemeContext value={tone}>
-        <DesignBackground design={design} />
+        <DesignBackground design={design} isFullScreen />
         {isDone ? (
           <RefreshDone
             design={design}

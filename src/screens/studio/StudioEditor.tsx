@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Card } from '../../components/controls/Card';
 import type { DesignContent } from '../../domain/designEdits';
 import {
@@ -36,8 +36,8 @@ export function StudioEditor({
   onOpenMenu,
   onNext,
 }: StudioEditorProps): ReactElement {
-  const { width, height, isLandscape, isTablet, isWide } = useWindowLayout();
-  const { fontScale } = useWindowDimensions();
+  const { width, height, fontScale, isLandscape, isTablet, isWide } =
+    useWindowLayout();
   const padding = useScreenPadding();
   const isTyping = useIsSoftKeyboardVisible();
   const [tab, setTab] = useState(STUDIO_TABS[0]);

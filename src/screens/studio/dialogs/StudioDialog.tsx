@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { Button } from '../../../components/controls/Button';
 import { Dialog } from '../../../components/controls/Dialog';
+import { DialogActions } from '../../../components/controls/DialogActions';
 import { useRuntime } from '../../../hooks/useRuntime';
 import { commonStrings } from '../../../localization/common';
 import { studioDialogStrings as strings } from '../../../localization/studio';
@@ -43,20 +44,23 @@ export function StudioDialog({
           title={strings.formatDeleteTitle(name)}
           message={strings.deleteMessage}
           onDismiss={closeDialog}
+          iconTile={{ icon: 'trash-can-outline', accent: 'red' }}
           testID="studio-delete-dialog"
         >
-          <Button
-            variant="danger"
-            label={strings.delete}
-            onPress={() => actions.deleteDesign(draft)}
-            testID="studio-delete-dialog-confirm"
-          />
-          <Button
-            variant="secondary"
-            label={commonStrings.cancel}
-            onPress={closeDialog}
-            testID="studio-delete-dialog-cancel"
-          />
+          <DialogActions>
+            <Button
+              variant="danger"
+              label={strings.delete}
+              onPress={() => actions.deleteDesign(draft)}
+              testID="studio-delete-dialog-confirm"
+            />
+            <Button
+              variant="secondary"
+              label={commonStrings.cancel}
+              onPress={closeDialog}
+              testID="studio-delete-dialog-cancel"
+            />
+          </DialogActions>
         </Dialog>
       );
     case 'unsaved':
@@ -65,34 +69,37 @@ export function StudioDialog({
           title={strings.unsavedTitle}
           message={strings.formatUnsavedMessage(name)}
           onDismiss={closeDialog}
+          iconTile={{ icon: 'content-save-outline', accent: 'blue' }}
           testID="studio-unsaved-dialog"
         >
-          <Button
-            label={strings.saveChanges}
-            onPress={() => {
-              closeDialog();
-              if (actions.saveDesign(draft)) {
+          <DialogActions>
+            <Button
+              label={strings.saveChanges}
+              onPress={() => {
+                closeDialog();
+                if (actions.saveDesign(draft)) {
+                  dialog.proceed();
+                }
+              }}
+              testID="studio-unsaved-dialog-save"
+            />
+            <Button
+              variant="danger"
+              label={strings.discard}
+              onPress={() => {
+                closeDialog();
+                studio.openDesign(draft.baseDesign);
                 dialog.proceed();
-              }
-            }}
-            testID="studio-unsaved-dialog-save"
-          />
-          <Button
-            variant="danger"
-            label={strings.discard}
-            onPress={() => {
-              closeDialog();
-              studio.openDesign(draft.baseDesign);
-              dialog.proceed();
-            }}
-            testID="studio-unsaved-dialog-discard"
-          />
-          <Button
-            variant="secondary"
-            label={strings.keepEditing}
-            onPress={closeDialog}
-            testID="studio-unsaved-dialog-cancel"
-          />
+              }}
+              testID="studio-unsaved-dialog-discard"
+            />
+            <Button
+              variant="secondary"
+              label={strings.keepEditing}
+              onPress={closeDialog}
+              testID="studio-unsaved-dialog-cancel"
+            />
+          </DialogActions>
         </Dialog>
       );
   }
