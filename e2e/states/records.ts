@@ -13,6 +13,9 @@ export const states: ScreenStates = {
     await app.launch('/records', { seed: SAMPLE_DATA });
     await app.tapElement('records-range-30');
     await app.tapElement('records-chart');
+  },
+  'next-unlock': async app => {
+    await app.launch('/records', { seed: SAMPLE_DATA });
     await app.getElement('records-unlock-card').scrollIntoViewIfNeeded();
   },
 };

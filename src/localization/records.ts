@@ -32,5 +32,5 @@ export const recordsStrings = {
       ? `You reached ${formatQuantity(goal, 'tap')}. A new goal starts on Monday.`
       : `${formatQuantity(goal - weekTaps, 'more tap')} to reach ${formatCount(goal)}. A new goal starts on Monday.`,
   formatNextUnlock: (remainingTaps: number, designCount: number): string =>
-    `${formatCount(remainingTaps)} more to unlock ${formatQuantity(designCount, 'design')}`,
+    `${formatQuantity(remainingTaps, 'more tap')} to unlock ${formatQuantity(designCount, 'design')}`,
 };

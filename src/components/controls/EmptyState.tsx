@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useWindowLayout } from '../../hooks/useWindowLayout';
 import type { Accent } from '../../styles/colors';
 import type { IconName } from '../../styles/sections';
 import { spacing } from '../../styles/tokens';
@@ -24,9 +25,10 @@ export function EmptyState({
   children,
   testID,
 }: EmptyStateProps): ReactElement {
+  const { isShort } = useWindowLayout();
   return (
-    <View testID={testID} style={styles.container}>
-      <IconTile icon={icon} accent={accent} size={72} />
+    <View testID={testID} style={[styles.container, isShort && styles.compact]}>
+      <IconTile icon={icon} accent={accent} size={isShort ? 56 : 72} />
       <View style={styles.text}>
         <AppText variant="heading" role="heading" isCentered>
           {title}
@@ -48,5 +50,6 @@ const styles = StyleSheet.create({
     gap: spacing.lg,
     padding: spacing.xl,
   },
+  compact: { gap: spacing.md, padding: spacing.sm },
   text: { gap: spacing.xs, maxWidth: 320 },
 });

@@ -12,6 +12,11 @@ import { TapSummaryCard } from './TapSummaryCard';
 
 /** Excludes the screen padding. */
 const SIDEBAR_CONTENT_WIDTH = 324;
+/** The first star or opened design inserts a row above the picks; scrolled content then stays still. */
+const SCROLL_ANCHOR = {
+  minIndexForVisible: 0,
+  autoscrollToTopThreshold: spacing.sm,
+};
 
 /** On a phone in landscape, the summary and the links form a sidebar, so that designs are visible without scrolling. */
 export function HomeScreen(): ReactElement {
@@ -44,6 +49,7 @@ export function HomeScreen(): ReactElement {
           </View>
         )}
         <ScrollView
+          maintainVisibleContentPosition={SCROLL_ANCHOR}
           style={styles.main}
           contentContainerStyle={[styles.content, mainPadding]}
         >

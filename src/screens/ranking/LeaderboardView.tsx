@@ -43,7 +43,7 @@ export function LeaderboardView({
 }: LeaderboardViewProps): ReactElement {
   const colors = useColors();
   const padding = useScreenPadding();
-  const { isLandscape } = useWindowLayout();
+  const { isLandscape, isLargeText } = useWindowLayout();
   const podiumRanks = usePodiumRanks();
   const [leaderboardId, setLeaderboardId] = useState<LeaderboardId>('weekly');
   const [openDialog, setOpenDialog] = useState<'rename' | 'leave' | null>(null);
@@ -65,6 +65,14 @@ export function LeaderboardView({
     />
   );
   const summary = <LeaderboardSummary state={state} rows={rows} />;
+  const ownCard = (
+    <OwnRankCard
+      playerName={playerName}
+      leaderboard={state.leaderboard}
+      onRename={() => setOpenDialog('rename')}
+    />
+  );
+  const isOwnCardBesideList = isLandscape && isLargeText;
   const hasFailed = !state.leaderboard && !state.isLoading;
   // In landscape the error needs the list's full height.
   const isOfflineBannerVisible = state.isOffline && !(hasFailed && isLandscape);
@@ -93,6 +101,7 @@ export function LeaderboardView({
             <ScrollView contentContainerStyle={styles.scrollContent}>
               {selector}
               {summary}
+              {isOwnCardBesideList && ownCard}
             </ScrollView>
           </View>
         )}
@@ -121,11 +130,7 @@ export function LeaderboardView({
             contentContainerStyle={styles.scrollContent}
             testID="ranking-list"
           />
-          <OwnRankCard
-            playerName={playerName}
-            leaderboard={state.leaderboard}
-            onRename={() => setOpenDialog('rename')}
-          />
+          {!isOwnCardBesideList && ownCard}
         </View>
       </View>
       {openDialog === 'rename' && (

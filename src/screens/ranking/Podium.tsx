@@ -32,6 +32,8 @@ interface PodiumColumnProps {
 /** Space below a pedestal's text, in dp, which sets the heights of the three steps. */
 const PEDESTAL_PADDING = { 1: 32, 2: 18, 3: 8 };
 
+const MEDAL_SIZES = { short: 48, phone: 64, tablet: 96 };
+
 /** A name's number alone on the second line would read as a score. */
 function bindTrailingNumber(name: string): string {
   return name.replace(/ (?=\d+$)/, '\u00a0');
@@ -45,7 +47,10 @@ export function usePodiumRanks(): readonly PodiumRank[] {
 export function Podium({ rows, caption, action }: PodiumProps): ReactElement {
   const ranks = usePodiumRanks();
   return (
-    <PodiumBackdrop testID="ranking-podium" style={styles.podium}>
+    <PodiumBackdrop
+      testID="ranking-podium"
+      style={ranks.length > 0 && styles.podium}
+    >
       <View style={styles.captionRow}>
         <AppText variant="smallLabel" role="heading" style={styles.caption}>
           {caption}
@@ -62,7 +67,8 @@ export function Podium({ rows, caption, action }: PodiumProps): ReactElement {
 }
 
 function PodiumColumn({ rank, row }: PodiumColumnProps): ReactElement {
-  const { isTablet } = useWindowLayout();
+  const { isShort, isTablet } = useWindowLayout();
+  const phoneMedalSize = isShort ? MEDAL_SIZES.short : MEDAL_SIZES.phone;
   return (
     <View
       accessible
@@ -75,7 +81,10 @@ function PodiumColumn({ rank, row }: PodiumColumnProps): ReactElement {
     >
       <View style={[styles.medal, !row && styles.vacant]}>
         {rank === 1 && <Icon name="crown" size={26} color={MEDAL_COLORS[1]} />}
-        <MedalKeycap rank={rank} baseSize={isTablet ? 96 : 64} />
+        <MedalKeycap
+          rank={rank}
+          baseSize={isTablet ? MEDAL_SIZES.tablet : phoneMedalSize}
+        />
       </View>
       <View
         style={[

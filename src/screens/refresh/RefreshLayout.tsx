@@ -10,7 +10,7 @@ import { type DesignScene, useDesignScene } from '../../hooks/useDesignScene';
 import { useScreenPadding } from '../../hooks/useScreenPadding';
 import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { COLORS } from '../../styles/colors';
-import { spacing } from '../../styles/tokens';
+import { MIN_TOUCH_SIZE, spacing } from '../../styles/tokens';
 
 const MAX_RING_SIZE = 680;
 /** The key's share of the ring's diameter. The case's rounded corners clear the ring. */
@@ -97,7 +97,9 @@ const styles = StyleSheet.create({
   textColumn: {
     alignItems: 'flex-start',
     justifyContent: 'center',
-    paddingTop: 0,
+    // Clears the close button.
+    paddingTop: MIN_TOUCH_SIZE,
+    paddingBottom: MIN_TOUCH_SIZE,
   },
   panel: { paddingTop: spacing.md, paddingBottom: spacing.lg },
 });
