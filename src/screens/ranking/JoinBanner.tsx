@@ -9,7 +9,7 @@ import { PodiumBackdrop } from './PodiumBackdrop';
 
 const MEDAL_SIZES = { short: 32, phone: 56, tablet: 128 };
 
-/** The invitation above the join form. It grows into any height that the screen has left. */
+/** The invitation above the join form. It grows into the screen's free height, up to a limit. */
 export function JoinBanner(): ReactElement {
   const { isShort, isTablet } = useWindowLayout();
   const tallMedalSize = isTablet ? MEDAL_SIZES.tablet : MEDAL_SIZES.phone;

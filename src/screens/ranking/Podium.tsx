@@ -32,7 +32,7 @@ interface PodiumColumnProps {
 /** Space below a pedestal's text, in dp, which sets the heights of the three steps. */
 const PEDESTAL_PADDING = { 1: 32, 2: 18, 3: 8 };
 
-const MEDAL_SIZES = { short: 48, phone: 64, tablet: 96 };
+const MEDAL_SIZES = { short: 40, phone: 64, tablet: 96 };
 
 /** A name's number alone on the second line would read as a score. */
 function bindTrailingNumber(name: string): string {
