@@ -1,7 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { StyleSheet } from 'react-native';
 import { State } from 'react-native-gesture-handler';
-import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import type { TestInstance } from 'test-renderer';
 
 const TOUCH_EVENT_TYPES = { down: 1, move: 2, up: 3, cancel: 4 };
@@ -13,6 +12,11 @@ function isMounted(element: TestInstance): boolean {
   return element.parent
     ? isMounted(element.parent)
     : element === screen.container;
+}
+
+/** The keys of a keyboard that ignores touches are decorative for screen readers too. */
+export function isKeyboardInteractive(container: TestInstance) {
+  return container.queryAll(({ props }) => props.onAccessibilityTap).length > 0;
 }
 
 /**
@@ -37,16 +41,13 @@ export function createTouchDriver(area: string) {
     changedTouches: unknown[],
   ) {
     // Fingers can outlast their keyboard.
-    if (!isMounted(container)) {
+    if (!isMounted(container) || !isKeyboardInteractive(container)) {
       return;
     }
-    const gesture = getByGestureTestId(`${area}-keyboard-gesture`);
-    if (!gesture.config.enabled) {
-      return;
-    }
+    const [detector] = container.queryAll(({ props }) => props.handlerTags);
     await act(async () => {
-      gesture.detectorCallbacks.jsEventHandler({
-        handlerTag: gesture.handlerTag,
+      detector.props.onGestureHandlerTouchEvent({
+        handlerTag: detector.props.handlerTags[0],
         state: State.BEGAN,
         eventType: TOUCH_EVENT_TYPES[type],
         numberOfTouches: touchesById.size,

@@ -89,7 +89,9 @@ export function AdCreative({ ad, height }: AdCreativeProps): ReactElement {
       label={adStrings.formatLabel(title, message)}
       onPress={() =>
         navigation.dispatch(
-          CommonActions.navigate(destination.name, destination.params),
+          CommonActions.navigate(destination.name, destination.params, {
+            pop: true,
+          }),
         )
       }
       testID="ad-banner-link"

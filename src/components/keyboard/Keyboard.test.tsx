@@ -254,6 +254,13 @@ describe('screen readers', () => {
 
     expect(screen.queryAllByRole('button')).toEqual([]);
   });
+
+  test('a keyboard that is not interactive disables its gesture', async () => {
+    await renderKeyboard({ isInteractive: false });
+
+    const { config } = getByGestureTestId('test-keyboard-gesture');
+    expect(config.enabled).toBe(false);
+  });
 });
 
 test('an overlay is drawn on its key', async () => {

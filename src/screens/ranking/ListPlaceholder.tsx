@@ -54,7 +54,12 @@ export function ListPlaceholder({
       </AppText>
       <Button
         label={rankingStrings.emptyAction[unit]}
-        onPress={() => navigation.navigate(unit === 'tap' ? 'Gallery' : 'Game')}
+        // Game links here too, so without `pop` each round trip would add two screens.
+        onPress={() =>
+          navigation.navigate(unit === 'tap' ? 'Gallery' : 'Game', undefined, {
+            pop: true,
+          })
+        }
       />
     </Card>
   );
