@@ -54,7 +54,7 @@ export const studioDialogStrings = {
   formatUnsavedMessage: (name: string): string =>
     `${name} has changes that aren’t saved yet.`,
   saveChanges: 'Save changes',
-  discard: 'Discard changes',
+  discard: 'Discard',
   keepEditing: 'Keep editing',
 };
 

@@ -18,9 +18,9 @@ interface CaseSwatchProps {
 
 /** Wide enough to cross the widest swatch. */
 const KEY_COUNT = 9;
-/** The keyboard's side, relative to the swatch's height. */
+/** The keyboard's side, relative to the swatch's short side. */
 const ZOOM = 4.6;
-/** The scene left visible past the corner, relative to the swatch's height. */
+/** The scene left visible past the corner, relative to the swatch's short side. */
 const MARGIN_RATIO = 0.1;
 
 /** A close-up of the case's front corner, where its face and its wall both show. */
@@ -36,9 +36,10 @@ export function CaseSwatch({
     caseType,
   };
 
-  function renderCorner({ height }: Size): ReactElement {
-    const side = height * ZOOM;
-    const margin = height * MARGIN_RATIO;
+  function renderCorner({ width, height }: Size): ReactElement {
+    const shortSide = Math.min(width, height);
+    const side = shortSide * ZOOM;
+    const margin = shortSide * MARGIN_RATIO;
     return (
       <View style={[styles.corner, { right: margin, bottom: margin }]}>
         <KeyboardThumbnail design={swatchDesign} width={side} height={side} />
