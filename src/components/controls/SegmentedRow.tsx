@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { createThemedStyles } from '../../styles/theme';
 import { radii, spacing } from '../../styles/tokens';
 import { AppText } from './AppText';
@@ -28,6 +29,7 @@ export function SegmentedRow<Value extends string | number>({
   testID,
 }: SegmentedRowProps<Value>): ReactElement {
   const styles = useStyles();
+  const { isLargeText } = useWindowLayout();
   return (
     <View
       role="radiogroup"
@@ -44,7 +46,11 @@ export function SegmentedRow<Value extends string | number>({
             label={formatValue(value)}
             onPress={() => onChange(value)}
             testID={`${testID}-${value}`}
-            style={[styles.segment, isSelected && styles.selected]}
+            style={[
+              styles.segment,
+              !isLargeText && styles.equalSegment,
+              isSelected && styles.selected,
+            ]}
           >
             <AppText
               variant="smallLabel"
@@ -63,17 +69,20 @@ export function SegmentedRow<Value extends string | number>({
 const useStyles = createThemedStyles(colors => ({
   track: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     padding: spacing.xs,
     borderRadius: radii.md,
     backgroundColor: colors.fill,
   },
   trackOnPage: { backgroundColor: colors.card },
   segment: {
-    flex: 1,
+    flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
     paddingHorizontal: spacing.xs,
     borderRadius: radii.sm,
   },
+  // With large text, segments keep their label's width and wrap instead.
+  equalSegment: { flexBasis: 0 },
   selected: { backgroundColor: colors.primary },
 }));

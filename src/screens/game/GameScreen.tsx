@@ -30,9 +30,11 @@ export function GameScreen(): ReactElement {
   const { gameScores, services } = useRuntime();
   const [game] = useState(() => createGameStore(gameScores, services));
   const { grid, phase } = useStore(game.store);
-  const { isLandscape } = useWindowLayout();
+  const { isLandscape, isLargeText } = useWindowLayout();
   const padding = useScreenPadding();
   const isScreenActive = useIsScreenActive();
+  // Before a round the board only illustrates the rules, and large text needs its room.
+  const isPanelAlone = isLargeText && phase.name === 'setup';
 
   useEffect(() => {
     if (!isScreenActive) {
@@ -90,12 +92,18 @@ export function GameScreen(): ReactElement {
           )}
         </ScreenHeader>
         <View style={[styles.body, isLandscape && styles.row, padding]}>
-          <View style={[styles.panel, isLandscape && styles.sidePanel]}>
+          <View
+            style={[
+              styles.panel,
+              isLandscape && styles.sidePanel,
+              isPanelAlone && styles.fullPanel,
+            ]}
+          >
             <ScrollView contentContainerStyle={styles.panelContent}>
               {renderPanel()}
             </ScrollView>
           </View>
-          <View style={styles.board}>
+          <View style={[styles.board, isPanelAlone && styles.hidden]}>
             <GameBoard game={game} />
             {phase.name === 'result' &&
               isNewBestScore(
@@ -123,6 +131,8 @@ const styles = StyleSheet.create({
     backgroundColor: COLORS.dark.card,
   },
   sidePanel: { flex: 2.6, height: '100%' },
+  fullPanel: { maxWidth: '100%', maxHeight: '100%' },
   panelContent: { flexGrow: 1, gap: spacing.md, padding: spacing.md },
   board: { flex: 3, alignSelf: 'stretch' },
+  hidden: { display: 'none' },
 });

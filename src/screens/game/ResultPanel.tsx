@@ -11,6 +11,7 @@ import { commonStrings } from '../../localization/common';
 import { gameStrings } from '../../localization/game';
 import type { GameResult } from '../../stores/gameStore';
 import { spacing } from '../../styles/tokens';
+import { MAX_PINNED_FONT_SCALE } from '../../styles/typography';
 import { KeycapNumber } from './KeycapNumber';
 import { RoundStatistics } from './RoundStatistics';
 
@@ -39,10 +40,18 @@ export function ResultPanel({
     <>
       <View style={styles.summary}>
         <View style={styles.text}>
-          <AppText variant="title" role="heading" testID="game-result-title">
+          <AppText
+            maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
+            variant="title"
+            role="heading"
+            testID="game-result-title"
+          >
             {title}
           </AppText>
-          <AppText color="secondaryText">
+          <AppText
+            maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
+            color="secondaryText"
+          >
             {gameStrings.formatResult(record.score, record.grid)}
           </AppText>
         </View>

@@ -5,6 +5,7 @@ import type { GameRound } from '../../domain/tapGame';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { gameStrings } from '../../localization/game';
 import { spacing } from '../../styles/tokens';
+import { MAX_PINNED_FONT_SCALE } from '../../styles/typography';
 import { RoundStatistics } from './RoundStatistics';
 import { RoundTimer } from './RoundTimer';
 
@@ -22,13 +23,18 @@ export function RoundPanel({ round, onFinish }: RoundPanelProps): ReactElement {
         <View style={styles.scoreColumn}>
           <AppText
             variant="display"
+            maxFontSizeMultiplier={1}
             color="warning"
             testID="game-score-text"
             style={styles.score}
           >
             {round.score}
           </AppText>
-          <AppText variant="smallLabel" color="secondaryText">
+          <AppText
+            variant="smallLabel"
+            maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
+            color="secondaryText"
+          >
             {gameStrings.score}
           </AppText>
         </View>

@@ -6,6 +6,7 @@ import { gameStrings } from '../../localization/game';
 import { recordsStrings } from '../../localization/records';
 import { createThemedStyles } from '../../styles/theme';
 import { radii, spacing } from '../../styles/tokens';
+import { MAX_PINNED_FONT_SCALE } from '../../styles/typography';
 import { useBestScore } from './useBestScore';
 
 interface RoundStatisticsProps {
@@ -31,8 +32,17 @@ export function RoundStatistics({ round }: RoundStatisticsProps): ReactElement {
           testID={`game-${name}-tile`}
           style={styles.tile}
         >
-          <AppText variant="heading">{value}</AppText>
-          <AppText variant="caption" color="secondaryText">
+          <AppText
+            maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
+            variant="heading"
+          >
+            {value}
+          </AppText>
+          <AppText
+            maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
+            variant="caption"
+            color="secondaryText"
+          >
             {gameStrings[name]}
           </AppText>
         </View>

@@ -7,6 +7,7 @@ import { ROUND_DURATION_MS } from '../../domain/tapGame';
 import { useCountdown } from '../../hooks/useCountdown';
 import { gameStrings } from '../../localization/game';
 import { useColors } from '../../styles/theme';
+import { MAX_PINNED_FONT_SCALE } from '../../styles/typography';
 
 interface RoundTimerProps {
   onFinish: () => void;
@@ -41,10 +42,18 @@ export function RoundTimer({ onFinish }: RoundTimerProps): ReactElement {
           />
         )}
       />
-      <AppText variant="display" testID="game-timer-text">
+      <AppText
+        variant="display"
+        maxFontSizeMultiplier={1}
+        testID="game-timer-text"
+      >
         {remainingSeconds}
       </AppText>
-      <AppText variant="smallLabel" color="secondaryText">
+      <AppText
+        variant="smallLabel"
+        maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
+        color="secondaryText"
+      >
         {gameStrings.seconds}
       </AppText>
     </View>

@@ -54,7 +54,7 @@ function formatMessages(round: GuessRound): { title: string; detail: string } {
 /** The question or the feedback on its answer, and the streak as a row of keycaps. */
 export function GuessStatus({ round }: GuessStatusProps): ReactElement {
   const colors = useColors();
-  const { isTablet } = useWindowLayout();
+  const { isTablet, isLargeText } = useWindowLayout();
   const phoneSizeClass = useIsCompact() ? 'compact' : 'regular';
   const { titleVariant, detailVariant, capSize } =
     SIZE_CLASSES[isTablet ? 'large' : phoneSizeClass];
@@ -62,7 +62,7 @@ export function GuessStatus({ round }: GuessStatusProps): ReactElement {
   useAnnouncement(`${title} ${detail}`);
 
   return (
-    <View style={styles.status}>
+    <View style={[styles.status, !isLargeText && styles.column]}>
       <View>
         <AppText variant={titleVariant} role="heading">
           {title}
@@ -86,6 +86,7 @@ export function GuessStatus({ round }: GuessStatusProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  status: { flex: 1, justifyContent: 'center', gap: spacing.sm },
+  status: { justifyContent: 'center', gap: spacing.sm },
+  column: { flex: 1 },
   streak: { flexDirection: 'row', gap: spacing.xs },
 });

@@ -40,10 +40,11 @@ function getOutcome(round: GuessRound, bankId: BankId): ChoiceOutcome | null {
 
 export function GuessView({ lab }: GuessViewProps): ReactElement {
   const round = useStore(lab.store, state => state.guessRound);
-  const { height, isWide } = useWindowLayout();
+  const { height, isWide, isLargeText } = useWindowLayout();
   const auditionBank = useAudition();
   const { choiceBankIds, selectedBankId } = round;
-  const columnCount = Math.ceil(Math.sqrt(choiceBankIds.length));
+  const columnCount =
+    isLargeText && !isWide ? 1 : Math.ceil(Math.sqrt(choiceBankIds.length));
   const hasKeycaps =
     choiceBankIds.length < MAX_CHOICE_COUNT ||
     height >= MIN_HEIGHT_FOR_ALL_KEYCAPS;
@@ -67,7 +68,7 @@ export function GuessView({ lab }: GuessViewProps): ReactElement {
   }
 
   const stage = (
-    <View style={styles.stage}>
+    <View style={[styles.stage, !isLargeText && styles.stageRow]}>
       <HiddenSwitchKey round={round} />
       <GuessStatus round={round} />
     </View>
@@ -131,7 +132,8 @@ export function GuessView({ lab }: GuessViewProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  stage: { flexGrow: 1, flexDirection: 'row', gap: spacing.lg },
+  stage: { flexGrow: 1, gap: spacing.lg },
+  stageRow: { flexDirection: 'row' },
   grid: { flexGrow: 1, gap: spacing.sm },
   row: { flexGrow: 1, flexDirection: 'row', gap: spacing.sm },
   // As tall as the button that replaces it.

@@ -52,12 +52,12 @@ export function HiddenSwitchKey({ round }: HiddenSwitchKeyProps): ReactElement {
       testArea="lab-hidden"
       formatKeyLabel={() => guessStrings.hiddenKeyLabel}
       onKeyPress={handleKeyPress}
-      style={isCompact ? styles.compactKeyboard : styles.keyboard}
+      style={[styles.keyboard, isCompact && styles.compactKeyboard]}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  keyboard: { flexBasis: 0 },
-  compactKeyboard: { flexBasis: 0, flexGrow: 0.5 },
+  keyboard: { flexBasis: 0, minHeight: 80 },
+  compactKeyboard: { flexGrow: 0.5 },
 });

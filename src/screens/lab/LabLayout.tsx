@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, View, type ViewStyle } from 'react-native';
 import { StageCelebration } from '../../components/effects/StageCelebration';
 import { SceneBackground } from '../../components/scenes/SceneBackground';
 import { getScene, type SceneId } from '../../data/scenes';
@@ -20,7 +20,10 @@ interface LabLayoutProps {
   children: ReactNode;
 }
 
-/** A stage above a panel, or beside it in landscape. Each scrolls when its content overflows. */
+/**
+ * A stage above a panel, or beside it in landscape. Each scrolls when its content overflows.
+ * With large text, both take their full height and scroll as one page.
+ */
 export function LabLayout({
   sceneId,
   stageFlex,
@@ -30,45 +33,59 @@ export function LabLayout({
   children,
 }: LabLayoutProps): ReactElement {
   const styles = useStyles();
-  const { isLandscape, isTablet } = useWindowLayout();
+  const { isLandscape, isTablet, isLargeText } = useWindowLayout();
   const contentStyle = [styles.content, isTablet && styles.tabletContent];
-  return (
-    <View style={[styles.layout, isLandscape && styles.row]}>
-      <View style={[styles.stage, !isLandscape && { flex: stageFlex }]}>
+
+  function renderContent(content: ReactNode): ReactElement {
+    return isLargeText ? (
+      <View style={contentStyle}>{content}</View>
+    ) : (
+      <ScrollView
+        alwaysBounceVertical={false}
+        contentContainerStyle={contentStyle}
+      >
+        {content}
+      </ScrollView>
+    );
+  }
+
+  function getSizeStyle(flex: number): ViewStyle {
+    return isLargeText ? { flexGrow: flex } : { flex };
+  }
+
+  const sections = (
+    <>
+      <View style={[styles.stage, getSizeStyle(isLandscape ? 1 : stageFlex)]}>
         <ColorSchemeContext value={getScene(sceneId).tone}>
           <SceneBackground sceneId={sceneId} />
-          <ScrollView
-            alwaysBounceVertical={false}
-            contentContainerStyle={contentStyle}
-          >
-            {stage}
-          </ScrollView>
+          {renderContent(stage)}
           {isCelebrating && <StageCelebration />}
         </ColorSchemeContext>
       </View>
-      <View style={styles.panel}>
-        <ScrollView
-          alwaysBounceVertical={false}
-          contentContainerStyle={contentStyle}
-        >
-          {children}
-        </ScrollView>
+      <View style={[styles.panel, getSizeStyle(1)]}>
+        {renderContent(children)}
         {footer && (
           <View style={[styles.footer, isTablet && styles.tabletFooter]}>
             {footer}
           </View>
         )}
       </View>
-    </View>
+    </>
+  );
+
+  return isLargeText ? (
+    <ScrollView contentContainerStyle={styles.page}>{sections}</ScrollView>
+  ) : (
+    <View style={[styles.layout, isLandscape && styles.row]}>{sections}</View>
   );
 }
 
 const useStyles = createThemedStyles(colors => ({
   layout: { flex: 1, gap: spacing.md },
   row: { flexDirection: 'row' },
-  stage: { flex: 1, borderRadius: radii.lg, overflow: 'hidden' },
+  page: { flexGrow: 1, gap: spacing.md },
+  stage: { borderRadius: radii.lg, overflow: 'hidden' },
   panel: {
-    flex: 1,
     borderRadius: radii.lg,
     backgroundColor: colors.card,
     boxShadow: shadows.card,

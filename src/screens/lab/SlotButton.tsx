@@ -6,6 +6,7 @@ import type { BankId } from '../../domain/soundBank';
 import { compareStrings } from '../../localization/lab';
 import { createThemedStyles } from '../../styles/theme';
 import { radii, spacing } from '../../styles/tokens';
+import { MAX_PINNED_FONT_SCALE } from '../../styles/typography';
 
 interface SlotButtonProps {
   slotIndex: number;
@@ -33,6 +34,7 @@ export function SlotButton({
       style={[styles.button, isSelected && styles.selected]}
     >
       <AppText
+        maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
         variant="smallLabel"
         color={isSelected ? 'onPrimary' : 'text'}
         isCentered

@@ -15,6 +15,7 @@ import { useSetting } from '../../hooks/useSetting';
 import { labStrings } from '../../localization/lab';
 import { createThemedStyles } from '../../styles/theme';
 import { radii, spacing } from '../../styles/tokens';
+import { MAX_PINNED_FONT_SCALE } from '../../styles/typography';
 import { createLabDesign, getSwitchCap } from './labDesign';
 import { WaveformChart } from './WaveformChart';
 
@@ -70,6 +71,7 @@ export function SwitchTester({
         {title ? (
           <AppText
             variant="smallLabel"
+            maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
             numberOfLines={1}
             adjustsFontSizeToFit
             style={styles.title}

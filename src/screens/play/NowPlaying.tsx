@@ -7,6 +7,7 @@ import { BARS_PER_GROOVE } from '../../domain/groovePlaylist';
 import { usePlaybackStatus } from '../../hooks/usePlaybackStatus';
 import { playStrings } from '../../localization/play';
 import { spacing } from '../../styles/tokens';
+import { MAX_PINNED_FONT_SCALE } from '../../styles/typography';
 import type { GroovePlayer } from './useGroovePlayer';
 import type { Playhead } from './usePlayhead';
 
@@ -42,11 +43,17 @@ export function NowPlaying({
   return (
     <View style={styles.row}>
       <View accessible style={styles.text}>
-        <AppText variant="heading" numberOfLines={1} testID="play-groove-name">
+        <AppText
+          maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
+          variant="heading"
+          numberOfLines={1}
+          testID="play-groove-name"
+        >
           {groove.name}
         </AppText>
         <View style={styles.details}>
           <AppText
+            maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
             variant="smallLabel"
             color="primary"
             testID="play-tempo-text"
@@ -54,6 +61,7 @@ export function NowPlaying({
             {playStrings.formatTempo(groove.bpm)}
           </AppText>
           <AppText
+            maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
             variant="caption"
             color="secondaryText"
             testID="play-progress-text"

@@ -1,5 +1,5 @@
 import { useRef, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '../../components/controls/IconButton';
 import { ScreenHeader } from '../../components/controls/ScreenHeader';
@@ -22,17 +22,16 @@ interface PlayLayoutProps {
 
 /** Fits the transport, the genre filter and two rows, at the default font scale. */
 const MIN_PANEL_HEIGHT = 310;
-const MAX_PANEL_HEIGHT_RATIO = 0.7;
+const MAX_PANEL_HEIGHT_RATIO = 0.6;
 
 /** Puts the controls below the stage, or beside it in a wide window. Both stay mounted throughout. */
 export function PlayLayout({ player }: PlayLayoutProps): ReactElement {
   const keyboardRef = useRef<KeyboardHandle>(null);
   const [isFocusMode, setIsFocusMode] = useFocusMode();
-  const { isWide } = useWindowLayout();
+  const { height, fontScale, isWide } = useWindowLayout();
   const { paddingLeft, paddingRight, paddingBottom } = useScreenPadding();
   const insets = useSafeAreaInsets();
   const paddingTop = insets.top + spacing.md;
-  const { height, fontScale } = useWindowDimensions();
   const hasSidebar = isWide && !isFocusMode;
   const minHeight = Math.min(
     MIN_PANEL_HEIGHT * fontScale,

@@ -51,6 +51,7 @@ export function SessionControls({
         <View style={styles.time}>
           <AppText
             variant="display"
+            maxFontSizeMultiplier={1}
             role="timer"
             aria-label={sessionStrings.formatRemainingTime(remainingSeconds)}
             testID="session-remaining-time"

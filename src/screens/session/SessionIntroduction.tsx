@@ -12,14 +12,16 @@ const MAX_THUMBNAIL_WIDTH_RATIO = 0.32;
 const MAX_THUMBNAIL_HEIGHT_RATIO = 0.15;
 
 export function SessionIntroduction(): ReactElement {
-  const { width, height } = useWindowLayout();
+  const { width, height, isLargeText } = useWindowLayout();
   const size = Math.min(
     width * MAX_THUMBNAIL_WIDTH_RATIO,
     height * MAX_THUMBNAIL_HEIGHT_RATIO,
   );
   return (
     <View style={styles.row}>
-      <KeyboardThumbnail design={SESSION_DESIGN} width={size} height={size} />
+      {!isLargeText && (
+        <KeyboardThumbnail design={SESSION_DESIGN} width={size} height={size} />
+      )}
       <View style={styles.text}>
         <AppText variant="title">{sessionStrings.tagline}</AppText>
         <AppText variant="caption">{sessionStrings.introduction}</AppText>

@@ -5,6 +5,7 @@ import { countStreakDays, sumSessionMinutes } from '../../domain/statistics';
 import { useItems } from '../../hooks/useItems';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useToday } from '../../hooks/useToday';
+import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { sessionStrings } from '../../localization/session';
 import { SECTION_ICONS } from '../../styles/sections';
 import { spacing } from '../../styles/tokens';
@@ -12,8 +13,9 @@ import { spacing } from '../../styles/tokens';
 export function SessionStats(): ReactElement {
   const sessions = useItems(useRuntime().sessions);
   const today = useToday();
+  const { isLargeText } = useWindowLayout();
   return (
-    <View style={styles.row}>
+    <View style={[styles.tiles, !isLargeText && styles.row]}>
       <StatTile
         {...SECTION_ICONS.session}
         value={sessionStrings.formatMinutes(sumSessionMinutes(sessions))}
@@ -32,5 +34,6 @@ export function SessionStats(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.md },
+  tiles: { gap: spacing.md },
+  row: { flexDirection: 'row' },
 });

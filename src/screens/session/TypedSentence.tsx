@@ -1,9 +1,10 @@
 import { type ReactElement, useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { Playback } from '../../audio/playback';
 import { AppText } from '../../components/controls/AppText';
 import type { Keystroke } from '../../domain/typingRhythm';
 import { usePlaybackFrames } from '../../hooks/usePlaybackFrames';
+import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { sessionStrings } from '../../localization/session';
 import { typography } from '../../styles/typography';
 import type { TypingEvent } from './typingEvents';
@@ -21,7 +22,7 @@ export function TypedSentence({ playback }: TypedSentenceProps): ReactElement {
   usePlaybackFrames(playback, {
     onEvent: event => setKeystroke(event.keystroke),
   });
-  const { fontScale } = useWindowDimensions();
+  const { fontScale } = useWindowLayout();
   const minHeight = LINE_COUNT * typography.label.lineHeight * fontScale;
   return (
     <View aria-hidden style={[styles.container, { minHeight }]}>

@@ -1,11 +1,13 @@
 import { type ReactElement, useState } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { AppText } from '../../components/controls/AppText';
 import { Icon } from '../../components/controls/Icon';
 import { Touchable } from '../../components/controls/Touchable';
+import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { studioStrings } from '../../localization/studio';
 import { createThemedStyles } from '../../styles/theme';
 import { radii, spacing } from '../../styles/tokens';
+import { MAX_PINNED_FONT_SCALE } from '../../styles/typography';
 
 interface PreviewToolbarProps {
   name: string;
@@ -22,7 +24,7 @@ export function PreviewToolbar({
   onNext,
 }: PreviewToolbarProps): ReactElement {
   const styles = useStyles();
-  const { fontScale } = useWindowDimensions();
+  const { fontScale } = useWindowLayout();
   const [width, setWidth] = useState(Infinity);
   const hasNextLabel = width / fontScale >= MIN_WIDTH_FOR_NEXT_LABEL;
   return (
@@ -37,6 +39,7 @@ export function PreviewToolbar({
         style={[styles.button, styles.shrinking]}
       >
         <AppText
+          maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
           variant="smallLabel"
           numberOfLines={1}
           testID="studio-name-text"
@@ -53,7 +56,12 @@ export function PreviewToolbar({
         style={styles.button}
       >
         {hasNextLabel && (
-          <AppText variant="smallLabel">{studioStrings.nextKeycap}</AppText>
+          <AppText
+            maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
+            variant="smallLabel"
+          >
+            {studioStrings.nextKeycap}
+          </AppText>
         )}
         <Icon name="chevron-right" size={18} />
       </Touchable>

@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Button } from '../../components/controls/Button';
 import { IconButton } from '../../components/controls/IconButton';
 import { ScreenHeader } from '../../components/controls/ScreenHeader';
 import { hasUnsavedChanges, type StudioDraft } from '../../domain/studioDraft';
 import { useRuntime } from '../../hooks/useRuntime';
+import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { sectionTitles } from '../../localization/common';
 import { studioStrings } from '../../localization/studio';
 import { useIsUserDesign } from './useIsUserDesign';
@@ -23,7 +24,7 @@ export function StudioHeader({
   onSave,
 }: StudioHeaderProps): ReactElement {
   const { studio } = useRuntime();
-  const { width, fontScale } = useWindowDimensions();
+  const { width, fontScale } = useWindowLayout();
   const hasChanges = hasUnsavedChanges(draft);
   const isSaved = useIsUserDesign(draft.baseDesign.id) && !hasChanges;
   const saveProps = {

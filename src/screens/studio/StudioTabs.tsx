@@ -9,6 +9,7 @@ import { useReducedMotion } from '../../hooks/useReducedMotion';
 import { studioStrings } from '../../localization/studio';
 import { createThemedStyles, useColors } from '../../styles/theme';
 import { radii, spacing } from '../../styles/tokens';
+import { MAX_PINNED_FONT_SCALE } from '../../styles/typography';
 import { STUDIO_TABS, type StudioTab } from './tabs';
 
 interface StudioTabsProps {
@@ -73,7 +74,11 @@ export function StudioTabs({
         ) : (
           <IconTile icon={tab.icon} accent={tab.accent} size={ICON_SIZE} />
         )}
-        <AppText variant="smallLabel" color={isSelected ? 'onPrimary' : 'text'}>
+        <AppText
+          maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
+          variant="smallLabel"
+          color={isSelected ? 'onPrimary' : 'text'}
+        >
           {label}
         </AppText>
       </Touchable>

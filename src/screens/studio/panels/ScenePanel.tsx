@@ -21,6 +21,7 @@ type SceneOption = Scene | 'photo';
 
 const OPTIONS: readonly SceneOption[] = ['photo', ...SCENES];
 const MIN_CELL_WIDTH = 112;
+const MIN_COLUMN_COUNT = 2;
 const MAX_COLUMN_COUNT = 5;
 
 /** A virtualised list, because each scene is about 40 SVG nodes. */
@@ -28,10 +29,11 @@ export function ScenePanel({ design }: PanelProps): ReactElement {
   const { studio } = useRuntime();
   const scene = useDesignScene(design);
   const [result, setResult] = useState<PhotoImportResult | null>(null);
-  const { columnCount, handleLayout } = useColumnCount(
+  const { columnCount: fittingCount, handleLayout } = useColumnCount(
     MIN_CELL_WIDTH,
     MAX_COLUMN_COUNT,
   );
+  const columnCount = Math.max(fittingCount, MIN_COLUMN_COUNT);
 
   async function choosePhoto(): Promise<void> {
     setResult(await studio.importPhoto());
