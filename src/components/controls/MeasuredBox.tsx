@@ -24,6 +24,9 @@ export function MeasuredBox({
     const { width, height } = nativeEvent.layout;
     if (width > 0 && height > 0) {
       setSize({ width, height });
+    } else if (width > 0 || height > 0) {
+      // Only a hidden screen measures 0 on both axes. This box has no room left.
+      setSize(null);
     }
   }
 

@@ -97,6 +97,7 @@ export function ResultPanel({
 const styles = StyleSheet.create({
   summary: { flexGrow: 1, flexDirection: 'row', gap: spacing.md },
   text: { maxWidth: '55%', justifyContent: 'center' },
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  // Reversed, so that the main action comes first when the buttons stack.
+  buttons: { flexDirection: 'row', flexWrap: 'wrap-reverse', gap: spacing.sm },
   button: { flexGrow: 1 },
 });

@@ -11,6 +11,7 @@ import {
   STREAK_TO_ADVANCE,
 } from '../../domain/guessGame';
 import type { BankId } from '../../domain/soundBank';
+import { useColumnCount } from '../../hooks/useColumnCount';
 import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { guessStrings } from '../../localization/lab';
 import type { LabStore } from '../../stores/labStore';
@@ -25,6 +26,8 @@ interface GuessViewProps {
   lab: LabStore;
 }
 
+/** Fits the longest word of a switch name at the default font scale. */
+const MIN_CHOICE_WIDTH = 78;
 /** In a shorter window, three rows of choices fit only as names. */
 const MIN_HEIGHT_FOR_ALL_KEYCAPS = 640;
 
@@ -43,8 +46,10 @@ export function GuessView({ lab }: GuessViewProps): ReactElement {
   const { height, isWide, isLargeText } = useWindowLayout();
   const auditionBank = useAudition();
   const { choiceBankIds, selectedBankId } = round;
-  const columnCount =
-    isLargeText && !isWide ? 1 : Math.ceil(Math.sqrt(choiceBankIds.length));
+  const { width, columnCount, handleLayout } = useColumnCount(
+    MIN_CHOICE_WIDTH,
+    Math.ceil(Math.sqrt(choiceBankIds.length)),
+  );
   const hasKeycaps =
     choiceBankIds.length < MAX_CHOICE_COUNT ||
     height >= MIN_HEIGHT_FOR_ALL_KEYCAPS;
@@ -108,6 +113,8 @@ export function GuessView({ lab }: GuessViewProps): ReactElement {
 
   return (
     <LabLayout
+      // With large text the page scrolls, and each round starts at its top.
+      key={isLargeText ? round.hiddenBankId : undefined}
       sceneId="slate"
       stageFlex={0.55}
       stage={stage}
@@ -117,7 +124,8 @@ export function GuessView({ lab }: GuessViewProps): ReactElement {
       <View
         role="radiogroup"
         aria-label={guessStrings.choicesLabel}
-        style={styles.grid}
+        onLayout={handleLayout}
+        style={[styles.grid, width === 0 && styles.unmeasured]}
       >
         {splitIntoChunks(choiceBankIds, columnCount).map(
           (bankIds, rowIndex) => (
@@ -135,6 +143,7 @@ const styles = StyleSheet.create({
   stage: { flexGrow: 1, gap: spacing.lg },
   stageRow: { flexDirection: 'row' },
   grid: { flexGrow: 1, gap: spacing.sm },
+  unmeasured: { opacity: 0 },
   row: { flexGrow: 1, flexDirection: 'row', gap: spacing.sm },
   // As tall as the button that replaces it.
   hint: { flex: 1, paddingVertical: spacing.md },

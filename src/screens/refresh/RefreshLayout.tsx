@@ -26,14 +26,19 @@ interface RefreshLayoutProps {
   children: ReactNode;
 }
 
-/** A deeper shade of a light scene, or the text colour over a dark scene or a photo. */
-function getRingColor(scene: DesignScene): string {
-  return scene.kind === 'preset' && scene.tone === 'light'
-    ? colord(getScene(scene.sceneId).baseColor)
-        .darken(0.28)
-        .desaturate(0.15)
-        .toHex()
-    : COLORS.dark.text;
+/** A deeper shade of a light scene, the text colour over a dark one, and a mid-tone on a dark track over a photo. */
+function getRingColors(scene: DesignScene): {
+  color: string;
+  trackColor: string;
+} {
+  if (scene.kind === 'photo') {
+    return { color: COLORS.dark.primary, trackColor: COLORS.dark.overlay };
+  }
+  const color =
+    scene.tone === 'light'
+      ? colord(getScene(scene.sceneId).baseColor).darken(0.28).desaturate(0.15)
+      : colord(COLORS.dark.text);
+  return { color: color.toHex(), trackColor: color.alpha(0.22).toRgbString() };
 }
 
 export function useRingSize(): { ringSize: number; keySize: number } {
@@ -52,7 +57,7 @@ export function RefreshLayout({
   ringContent,
   children,
 }: RefreshLayoutProps): ReactElement {
-  const ringColor = getRingColor(useDesignScene(design));
+  const ringColors = getRingColors(useDesignScene(design));
   const { isLandscape } = useWindowLayout();
   const { ringSize, keySize } = useRingSize();
   const padding = {
@@ -66,8 +71,7 @@ export function RefreshLayout({
           progress={progress}
           size={ringSize}
           strokeWidth={Math.round(ringSize * STROKE_SCALE)}
-          color={ringColor}
-          trackColor={colord(ringColor).alpha(0.22).toRgbString()}
+          {...ringColors}
         >
           <View style={{ width: keySize, height: keySize }}>{ringContent}</View>
         </ProgressRing>
