@@ -33,8 +33,8 @@ export function GameScreen(): ReactElement {
   const { isLandscape, isLargeText } = useWindowLayout();
   const padding = useScreenPadding();
   const isScreenActive = useIsScreenActive();
-  // Before a round the board only illustrates the rules, and large text needs its room.
-  const isPanelAlone = isLargeText && phase.name === 'setup';
+  // Before a round the board only illustrates the rules, and large text needs most of its room.
+  const isPanelEnlarged = isLargeText && phase.name === 'setup';
 
   useEffect(() => {
     if (!isScreenActive) {
@@ -96,14 +96,14 @@ export function GameScreen(): ReactElement {
             style={[
               styles.panel,
               isLandscape && styles.sidePanel,
-              isPanelAlone && styles.fullPanel,
+              isPanelEnlarged && styles.enlargedPanel,
             ]}
           >
             <ScrollView contentContainerStyle={styles.panelContent}>
               {renderPanel()}
             </ScrollView>
           </View>
-          <View style={[styles.board, isPanelAlone && styles.hidden]}>
+          <View style={styles.board}>
             <GameBoard game={game} />
             {phase.name === 'result' &&
               isNewBestScore(
@@ -131,8 +131,7 @@ const styles = StyleSheet.create({
     backgroundColor: COLORS.dark.card,
   },
   sidePanel: { flex: 2.6, height: '100%' },
-  fullPanel: { maxWidth: '100%', maxHeight: '100%' },
+  enlargedPanel: { flex: 11, maxWidth: '100%', maxHeight: '100%' },
   panelContent: { flexGrow: 1, gap: spacing.md, padding: spacing.md },
   board: { flex: 3, alignSelf: 'stretch' },
-  hidden: { display: 'none' },
 });
