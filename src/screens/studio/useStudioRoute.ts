@@ -8,10 +8,9 @@ import { useEffect, useEffectEvent } from 'react';
 import { useStore } from 'zustand';
 import { STARTER_DESIGN } from '../../data/starterDesign';
 import type { Design } from '../../domain/design';
-import { getRemainingTaps } from '../../domain/unlocking';
 import { useRuntime } from '../../hooks/useRuntime';
-import { designStrings } from '../../localization/design';
 import { studioStrings } from '../../localization/studio';
+import { findOpenableDesign } from '../../runtime/findOpenableDesign';
 
 type StudioRoute = RouteProp<
   Pick<ReactNavigation.RootParamList, 'Studio'>,
@@ -23,7 +22,8 @@ type StudioRoute = RouteProp<
  * Unsaved changes from an earlier launch open first, so `requestDesign` asks about them.
  */
 export function useStudioRoute(requestDesign: (design: Design) => void): void {
-  const { library, studio, tapCounter, toasts } = useRuntime();
+  const runtime = useRuntime();
+  const { library, studio, toasts } = runtime;
   const navigation = useNavigation();
   const isFocused = useIsFocused();
   const { designId, isNew } = useRoute<StudioRoute>().params ?? {};
@@ -34,25 +34,11 @@ export function useStudioRoute(requestDesign: (design: Design) => void): void {
     return studio.store.getState().draft?.baseDesign.id;
   }
 
-  /** Shows a toast and returns undefined when `id` is unknown or locked. */
-  function findEditableDesign(id: string): Design | undefined {
-    const design = library.findDesign(id);
-    if (!design) {
-      toasts.showToast(designStrings.notFound);
-    } else if (!library.isDesignUnlocked(design)) {
-      const { lifetimeTaps } = tapCounter.liveStore.getState();
-      const remainingTaps = getRemainingTaps(design, lifetimeTaps);
-      toasts.showToast(designStrings.formatLocked(design.name, remainingTaps));
-      return undefined;
-    }
-    return design;
-  }
-
   const openRequestedDesign = useEffectEvent(() => {
     const isRestored = getOpenId() === undefined && studio.restoreDraft();
     const design = isNew
       ? library.createCopy(STARTER_DESIGN)
-      : designId && findEditableDesign(designId);
+      : designId && findOpenableDesign(runtime, designId);
     if (design && design.id !== getOpenId()) {
       requestDesign(design);
     } else if (isRestored) {
