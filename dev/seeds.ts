@@ -46,18 +46,14 @@ export function createSampleData(
       createdAt: toTimestamp(today, index),
       updatedAt: toTimestamp(today, index),
     })),
-    favorites: freeDesigns
-      .slice(0, 4)
-      .map(({ id }, index) => ({
-        designId: id,
-        addedAt: toTimestamp(today, -index),
-      })),
-    recents: freeDesigns
-      .slice(2, 9)
-      .map(({ id }, index) => ({
-        designId: id,
-        openedAt: toTimestamp(today, -index),
-      })),
+    favorites: freeDesigns.slice(0, 4).map(({ id }, index) => ({
+      designId: id,
+      addedAt: toTimestamp(today, -index),
+    })),
+    recents: freeDesigns.slice(2, 9).map(({ id }, index) => ({
+      designId: id,
+      openedAt: toTimestamp(today, -index),
+    })),
     dailyTaps: dates.map(date => ({ date, taps: 40 + drawIndex(random, 900) })),
     sessions: dates
       .filter((_, index) => (dayCount - index) % 5 !== 0)

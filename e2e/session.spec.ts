@@ -2,7 +2,7 @@ import { installAudioProbe, listStartedSamples } from './support/audioProbe';
 import { startSession } from './support/sessionSteps';
 import { expect, test } from './support/test';
 
-test('acceptance 7: a completed 5-minute session adds 5 minutes and a streak of 1 to Records', async ({
+test('a completed 5-minute session adds 5 minutes and a streak of 1 to Records', async ({
   app,
   page,
 }) => {

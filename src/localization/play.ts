@@ -2,7 +2,6 @@ export const playStrings = {
   autoMix: 'Auto mix',
   formatAutoMixCaption: (barCount: number): string =>
     `A new groove every ${barCount} bars`,
-  formatAutoMixNow: (grooveName: string): string => `Now: ${grooveName}`,
   formatTempo: (bpm: number): string => `${bpm} BPM`,
   formatBar: (barNumber: number, barCount: number): string =>
     `Bar ${barNumber} of ${barCount}`,

@@ -15,7 +15,5 @@ export const SECTION_ICONS = {
   ranking: { icon: 'trophy-outline', accent: 'red' },
 } satisfies Record<string, { icon: IconName; accent: Accent }>;
 
-export type Section = keyof typeof SECTION_ICONS;
-
 /** Cap colour of the key that starts Refresh. */
 export const REFRESH_KEY_COLOR = '#4FD6A3';

@@ -1,9 +1,10 @@
-import { type ReactElement, useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/controls/AppText';
 import { Button } from '../../components/controls/Button';
 import { KeyboardThumbnail } from '../../components/keyboard/KeyboardThumbnail';
 import type { Design } from '../../domain/design';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { commonStrings } from '../../localization/common';
 import { refreshStrings } from '../../localization/refresh';
 import { spacing } from '../../styles/tokens';
@@ -23,10 +24,7 @@ export function RefreshDone({
   onClose,
 }: RefreshDoneProps): ReactElement {
   const { keySize } = useRingSize();
-  useEffect(
-    () => AccessibilityInfo.announceForAccessibility(refreshStrings.doneTitle),
-    [],
-  );
+  useAnnouncement(refreshStrings.doneTitle);
   return (
     <RefreshLayout
       design={design}
