@@ -129,3 +129,13 @@ test('only the migrations after the stored version run', () => {
   ]);
   expect(storage.getString('schemaVersion')).toBe('4');
 });
+
+test('the key list follows writes and removals', () => {
+  const { database } = openItems(createStorage(ITEM_A));
+
+  database.write('item/b', { id: 'b', count: 1 });
+  expect(database.listKeys('item/')).toEqual(['item/a', 'item/b']);
+  database.remove('item/a');
+
+  expect(database.listKeys('item/')).toEqual(['item/b']);
+});

@@ -35,9 +35,12 @@ export function openDatabase(
   const reloads = createEmitter();
   const retainedKeys = new Set([SCHEMA_VERSION_KEY]);
   const unreadableTexts = new Map<string, string>();
+  // Each collection lists the keys when it loads, and years of records make that slow.
+  let cachedKeys: string[] | null = null;
 
   function listKeys(prefix: string): string[] {
-    return storage.getAllKeys().filter(key => key.startsWith(prefix));
+    cachedKeys ??= storage.getAllKeys();
+    return cachedKeys.filter(key => key.startsWith(prefix));
   }
 
   /** Copies an unreadable record to another key before a write replaces it. */
@@ -57,7 +60,14 @@ export function openDatabase(
     } catch {
       onWriteError();
       return false;
+    } finally {
+      cachedKeys = null;
     }
+  }
+
+  function removeKey(key: string): void {
+    storage.remove(key);
+    cachedKeys = null;
   }
 
   return {
@@ -90,7 +100,7 @@ export function openDatabase(
       reloads.emit();
       return isWritten;
     },
-    remove: key => storage.remove(key),
+    remove: removeKey,
     retainKey: key => {
       retainedKeys.add(key);
     },
@@ -98,7 +108,7 @@ export function openDatabase(
       storage
         .getAllKeys()
         .filter(key => !retainedKeys.has(key))
-        .forEach(key => storage.remove(key));
+        .forEach(removeKey);
       unreadableTexts.clear();
       reloads.emit();
     },
