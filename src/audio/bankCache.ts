@@ -16,6 +16,7 @@ export interface BankCache {
 export function createBankCache(audio: AudioService): BankCache {
   const banks = new Map<BankId, DecodedBank>();
   const requests = new Map<BankId, Promise<DecodedBank>>();
+  let queueTail: Promise<unknown> = Promise.resolve();
 
   function decodeAssets(assets: readonly number[]): Promise<SampleBuffer[]> {
     return Promise.all(assets.map(asset => audio.decodeAsset(asset)));
@@ -32,17 +33,16 @@ export function createBankCache(audio: AudioService): BankCache {
     return bank;
   }
 
+  /** Decodes one bank at a time. Starting the nine banks of Play together would block the JS thread. */
+  function enqueueBank(bankId: BankId): Promise<DecodedBank> {
+    const request = queueTail.then(() => decodeBank(bankId));
+    queueTail = request.catch(() => requests.delete(bankId));
+    requests.set(bankId, request);
+    return request;
+  }
+
   return {
     getBank: bankId => banks.get(bankId),
-    loadBank: bankId => {
-      const request =
-        requests.get(bankId) ??
-        decodeBank(bankId).catch((error: unknown) => {
-          requests.delete(bankId);
-          throw error;
-        });
-      requests.set(bankId, request);
-      return request;
-    },
+    loadBank: bankId => requests.get(bankId) ?? enqueueBank(bankId),
   };
 }
