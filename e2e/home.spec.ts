@@ -64,3 +64,19 @@ for (const section of [
     await expect(app.getElement(`${section}-screen`)).toBeVisible();
   });
 }
+
+test('Home does not render beneath a Board that is being tapped', async ({
+  app,
+  page,
+}) => {
+  await app.launch('/board/night_drive');
+  await app.tapKey('board-key-0');
+
+  await page.waitForFunction(() =>
+    window.thocketDev.services.storage
+      .getAllKeys()
+      .some(key => key.startsWith('taps/')),
+  );
+
+  await expect(page.getByTestId('home-tap-count')).toHaveText('0');
+});

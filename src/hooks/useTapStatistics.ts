@@ -1,4 +1,3 @@
-import { useStore } from 'zustand';
 import {
   getTapsOnDate,
   sumWeekTaps,
@@ -6,6 +5,7 @@ import {
 } from '../domain/statistics';
 import { useRuntime } from './useRuntime';
 import { useSetting } from './useSetting';
+import { useStoreWhileFocused } from './useStoreWhileFocused';
 import { useToday } from './useToday';
 
 export interface TapStatistics {
@@ -19,7 +19,10 @@ export interface TapStatistics {
 /** Figures from the flushed counts. They change at most once a second. */
 export function useTapStatistics(): TapStatistics {
   const { dailyTaps, services } = useRuntime();
-  const { items: history } = useStore(dailyTaps.store);
+  const { items: history } = useStoreWhileFocused(
+    dailyTaps.store,
+    state => state,
+  );
   const today = useToday();
   return {
     history,

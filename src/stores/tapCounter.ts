@@ -15,7 +15,7 @@ export interface TapTotals {
 export interface TapCounter {
   /** Changes on every tap. Subscribe from leaf components of the visible screen only. */
   liveStore: StoreApi<TapTotals>;
-  /** Changes on each flush, so covered screens do not render on the press path. */
+  /** Changes on each flush, at most once a second. */
   flushedStore: StoreApi<TapTotals>;
   /** Counts one tap in memory and schedules a flush. */
   addTap(): void;

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { useStore } from 'zustand';
 import type { Design } from '../../domain/design';
 import { getRemainingTaps } from '../../domain/unlocking';
 import { useRuntime } from '../../hooks/useRuntime';
+import { useStoreWhileFocused } from '../../hooks/useStoreWhileFocused';
 import { designStrings } from '../../localization/design';
 import { galleryStrings } from '../../localization/gallery';
 import type { TouchableProps } from '../controls/Touchable';
@@ -24,7 +24,7 @@ interface DesignCardBehavior {
 export function useDesignCard(design: Design): DesignCardBehavior {
   const navigation = useNavigation();
   const { audioEngine, tapCounter, toasts } = useRuntime();
-  const remainingTaps = useStore(tapCounter.flushedStore, totals =>
+  const remainingTaps = useStoreWhileFocused(tapCounter.flushedStore, totals =>
     getRemainingTaps(design, totals.lifetimeTaps),
   );
   const caption =

@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { useRuntime } from '../../hooks/useRuntime';
 import type { ScreenPadding } from '../../hooks/useScreenPadding';
+import { useStoreWhileFocused } from '../../hooks/useStoreWhileFocused';
 import { homeStrings } from '../../localization/home';
 import { spacing } from '../../styles/tokens';
 import { DailyPicks } from './DailyPicks';
@@ -28,7 +29,7 @@ export function DesignSections({
     favorites.store,
     useShallow(() => library.listFavorites()),
   );
-  const recentDesigns = useStore(
+  const recentDesigns = useStoreWhileFocused(
     recents.store,
     useShallow(() => library.listRecents()),
   );

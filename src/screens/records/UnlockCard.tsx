@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { useStore } from 'zustand';
 import { AppText } from '../../components/controls/AppText';
 import { Card } from '../../components/controls/Card';
 import { ProgressBar } from '../../components/controls/ProgressBar';
@@ -10,6 +9,7 @@ import { CATALOG } from '../../data/catalog';
 import { UNLOCK_THRESHOLDS, type UnlockThreshold } from '../../domain/design';
 import { listDesignsAtThreshold } from '../../domain/unlocking';
 import { useRuntime } from '../../hooks/useRuntime';
+import { useStoreWhileFocused } from '../../hooks/useStoreWhileFocused';
 import { formatCount } from '../../localization/format';
 import { recordsStrings } from '../../localization/records';
 import { radii, spacing } from '../../styles/tokens';
@@ -49,7 +49,7 @@ function NextUnlock({
 
 /** The lifetime taps, and the designs that unlock next. */
 export function UnlockCard(): ReactElement {
-  const lifetimeTaps = useStore(
+  const lifetimeTaps = useStoreWhileFocused(
     useRuntime().tapCounter.flushedStore,
     totals => totals.lifetimeTaps,
   );
