@@ -4,10 +4,10 @@ import type { Database, Entry } from './database';
 
 export interface CollectionState<Item> {
   /** Mutated in place, so that a save costs the same at any size. The state object is new after each change. */
-  items: ReadonlyMap<string, Item>;
+  readonly items: ReadonlyMap<string, Item>;
 }
 
-/** Persisted records of one kind, each under its own key. It is empty after "delete all". */
+/** Persisted records of one kind, each under its own key. They load on first use. It is empty after "delete all". */
 export interface Collection<Item> {
   store: StoreApi<CollectionState<Item>>;
   get(id: string): Item | undefined;
@@ -25,29 +25,41 @@ export function createCollection<Item>(
   getId: (item: Item) => string,
 ): Collection<Item> {
   const prefix = `${name}/`;
-  const items = new Map<string, Item>();
-  const store = createStore<CollectionState<Item>>(() => ({ items }));
   const toEntry = (item: Item): Entry => [prefix + getId(item), item];
-  const publishChange = (): void => store.setState({ items });
+  let loadedItems: Map<string, Item> | null = null;
 
-  function loadItems(): void {
-    items.clear();
-    for (const key of database.listKeys(prefix)) {
-      const item = database.read(key, schema);
-      if (item !== undefined) {
-        items.set(getId(item), item);
-      }
-    }
-    publishChange();
+  function loadItems(): Map<string, Item> {
+    const items = database
+      .listKeys(prefix)
+      .flatMap(key => database.read(key, schema) ?? []);
+    return new Map(items.map(item => [getId(item), item]));
   }
-  loadItems();
-  database.subscribeToReload(loadItems);
+
+  function getItems(): Map<string, Item> {
+    loadedItems ??= loadItems();
+    return loadedItems;
+  }
+
+  const createState = (): CollectionState<Item> => ({
+    get items() {
+      return getItems();
+    },
+  });
+  const store = createStore(createState);
+  const publishChange = (): void => store.setState(createState(), true);
+
+  database.subscribeToReload(() => {
+    loadedItems = null;
+    publishChange();
+  });
 
   return {
     store,
-    get: id => items.get(id),
-    list: () => [...items.values()],
+    get: id => getItems().get(id),
+    list: () => [...getItems().values()],
     put: item => {
+      // Loading first lets the database back up an unreadable record under the same key.
+      const items = getItems();
       const isWritten = database.write(...toEntry(item));
       if (isWritten) {
         items.set(getId(item), item);
@@ -57,7 +69,7 @@ export function createCollection<Item>(
     },
     remove: id => {
       database.remove(prefix + id);
-      items.delete(id);
+      getItems().delete(id);
       publishChange();
     },
     toEntry,

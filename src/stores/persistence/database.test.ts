@@ -139,3 +139,12 @@ test('the key list follows writes and removals', () => {
 
   expect(database.listKeys('item/')).toEqual(['item/b']);
 });
+
+test('a collection reads no record until it is used', () => {
+  const storage = createStorage(ITEM_A);
+  const getString = jest.spyOn(storage, 'getString');
+
+  openItems(storage);
+
+  expect(getString).not.toHaveBeenCalledWith('item/a');
+});
