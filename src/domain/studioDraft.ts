@@ -1,6 +1,10 @@
 import isEqual from 'fast-deep-equal';
 import type { Design } from './design';
-import { type DesignContent, diffDesigns, getDesignContent } from './designEdits';
+import {
+  type DesignContent,
+  diffDesigns,
+  getDesignContent,
+} from './designEdits';
 import { createHistory, type EditHistory, recordEdit } from './editHistory';
 
 export interface StudioDraft {
