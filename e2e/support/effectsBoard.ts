@@ -24,5 +24,12 @@ export async function openPausedBoard(
   };
   await app.launch('/board/copy', { seed: { ...seed, designs: [copy] } });
   await app.getElement('board-key-0').waitFor();
+  if (copy.burst && !seed.settings?.reducedMotion) {
+    // The effect layers mount after the keys.
+    await app.page
+      .getByTestId('effects-particle-view')
+      .first()
+      .waitFor({ state: 'attached' });
+  }
   await pauseAnimations(app.page);
 }
